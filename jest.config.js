@@ -1,0 +1,29 @@
+const esModules = 'd3-.*|internmap|mingo|(jest-)?react-native.*|@react-native.*|@react-navigation|@legendapp|@?expo.*';
+const transformIgnorePatterns = [`/node_modules/(?!(${esModules})/)`, '/@react-native/babel-preset/'];
+
+/** The screens under one of jest-expo's phone presets. */
+function onPhone(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/phone/*.test.tsx'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'Node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,scripts,phone,dev,tests}/**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transformIgnorePatterns,
+      sandboxInjectedGlobals: ['Math', 'Map', 'Number', 'BigInt'],
+    },
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};
