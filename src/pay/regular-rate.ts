@@ -1,0 +1,32 @@
+import { exact, sum, type Money } from '../model/money';
+import { amountOf, hourlyOf, isPastLimit, type HolidayCreditLine, type Workweek } from './line';
+import { Tally } from './tally';
+
+export function regularRateOf({ lines, minutes }: Workweek): Money {
+  const straightTime = new Tally();
+  for (const line of lines) {
+    if (line.kind === 'differential') {
+      if (!line.creditable) straightTime.add(line.rate, line.minutes);
+    } else {
+      straightTime.add(line.rate, line.minutes);
+      if (line.shift.tipCredit !== null) straightTime.add(exact(line.shift.tipCredit), line.minutes);
+    }
+  }
+  return straightTime.hourlyOver(minutes);
+}
+
+const isCreditable = (line: Workweek['lines'][number]): boolean => line.kind === 'differential' && line.creditable;
+
+/** Holiday pay left out of the regular rate counts toward the week's overtime extra. It is dated with the last overtime. */
+export function holidayCreditOf(week: Workweek): HolidayCreditLine | undefined {
+  if (!week.lines.some(isCreditable)) return undefined;
+  const overtime = week.lines.filter(isPastLimit);
+  if (overtime.length === 0) return undefined;
+  return {
+    kind: 'holidayCredit',
+    day: Math.max(...overtime.map((line) => line.day)),
+    week,
+    holidayPay: sum(week.lines.filter(isCreditable).map(amountOf)),
+    overtimeExtra: sum(overtime.map((line) => hourlyOf(line).sub(line.rate).mul(line.minutes, 60))),
+  };
+}

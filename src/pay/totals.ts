@@ -1,0 +1,61 @@
+import { dayOf, type DateRange } from '../model/calendar';
+import { sum, type Money } from '../model/money';
+import { amountOf, hourlyOf, type Band, type PayLine } from './line';
+import { Tally } from './tally';
+
+/** The rows that a gross is split into. */
+export const PAY_ROWS = ['regular', 'overtime', 'double', 'premium', 'other'] as const;
+export type PayRow = (typeof PAY_ROWS)[number];
+
+export interface Totals {
+  minutes: Record<Band, number>;
+  netMinutes: number;
+  pay: Record<PayRow, Money>;
+  gross: Money;
+}
+
+export function rowOf(line: PayLine): PayRow {
+  const kind = line.kind === 'bonus' ? line.raises : line.kind;
+  switch (kind) {
+    case 'differential':
+    case 'mealPremium':
+      return 'premium';
+    case 'holidayCredit':
+      return 'overtime';
+    case 'otherPay':
+      return 'other';
+    default:
+      return kind;
+  }
+}
+
+const forEachRow = <Value>(valueOf: (row: PayRow) => Value): Record<PayRow, Value> => ({
+  regular: valueOf('regular'),
+  overtime: valueOf('overtime'),
+  double: valueOf('double'),
+  premium: valueOf('premium'),
+  other: valueOf('other'),
+});
+
+export function totalsOf(lines: readonly PayLine[]): Totals {
+  const minutes = { regular: 0, overtime: 0, double: 0 };
+  const tallies = forEachRow(() => new Tally());
+  for (const line of lines) {
+    const tally = tallies[rowOf(line)];
+    if (line.kind === 'otherPay' || line.kind === 'holidayCredit') tally.add(amountOf(line), 60);
+    else tally.add(hourlyOf(line), line.minutes);
+    if (line.kind === 'regular') minutes.regular += line.minutes;
+    else if (line.kind === 'overtime') minutes.overtime += line.minutes;
+    else if (line.kind === 'double') minutes.double += line.minutes;
+  }
+  const pay = forEachRow((row) => tallies[row].amount());
+  const netMinutes = minutes.regular + minutes.overtime + minutes.double;
+  return { minutes, netMinutes, pay, gross: sum(Object.values(pay)) };
+}
+
+/** Cuts a period out of whole priced weeks. */
+export function datedWithin<Item extends { day: number }>(items: readonly Item[], range: DateRange): Item[] {
+  const first = dayOf(range.from);
+  const last = dayOf(range.to);
+  return items.filter(({ day }) => first <= day && day <= last);
+}
