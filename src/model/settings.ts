@@ -21,6 +21,8 @@ export interface Settings {
   /** The job that Period, Tools and Settings show. `null` is the first. */
   currentJobId: Id | null;
   lastBackupAt: Timestamp | null;
+  /** When the first change was made that no backup holds. */
+  unbackedSince: Timestamp | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -32,6 +34,7 @@ export const DEFAULT_SETTINGS: Settings = {
   workerName: '',
   currentJobId: null,
   lastBackupAt: null,
+  unbackedSince: null,
 };
 
 export const settingsSchema: ObjectSchema<Settings> = object({
@@ -43,4 +46,5 @@ export const settingsSchema: ObjectSchema<Settings> = object({
   workerName: string().defined().max(MAX_WORKER_NAME_LENGTH),
   currentJobId: field.id.nullable(),
   lastBackupAt: field.timestamp.nullable(),
+  unbackedSince: field.timestamp.nullable(),
 });

@@ -10,3 +10,12 @@ export function finish<Result>(steps: Steps<Result>): Result {
     if (step.done) return step.value;
   }
 }
+
+/** Is told how much is done, from 0 to 1. It cancels the work by throwing. */
+export type OnProgress = (done: number) => void;
+
+/** Reports one part of some work as its share of the whole. */
+export const partOf =
+  (onProgress: OnProgress | undefined, from: number, to: number): OnProgress =>
+  (done) =>
+    onProgress?.(from + done * (to - from));

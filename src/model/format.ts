@@ -1,0 +1,13 @@
+/** Records of any format, by collection. */
+export type LooseRecords = Readonly<Record<string, readonly unknown[]>>;
+
+/** A pure step from one format to the next. */
+export type Upgrade = (records: LooseRecords) => LooseRecords;
+
+/** The first step takes format 1 to 2, and so on. Stored records and backup files both pass through them. */
+export const UPGRADES: readonly Upgrade[] = [];
+
+export const formatAfter = (upgrades: readonly Upgrade[]): number => upgrades.length + 1;
+
+export const upgrade = (records: LooseRecords, format: number, upgrades: readonly Upgrade[]): LooseRecords =>
+  upgrades.slice(format - 1).reduce((older, step) => step(older), records);
