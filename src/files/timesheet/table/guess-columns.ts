@@ -1,0 +1,180 @@
+import { readDecimal } from '../../../words/read-number';
+import { readBreaks } from '../cells/break-cell';
+import { BREAK_WORDS, saysNo, saysPaid, saysUnpaid, saysYes } from '../cells/labels';
+import { readLength } from '../cells/length';
+import { hasTime } from '../cells/moment';
+import type { Meaning } from '../reading';
+import type { Row } from '../source';
+import * as contents from './contents';
+import type { Contents } from './contents';
+import { hintOf, namesADate, RANK, unitNamedBy, wordsOf, type Hint } from './header-words';
+
+type Guess = Contents & Hint;
+
+/** Meanings for which a second column would only repeat the first. */
+const SINGLE: readonly Meaning[] = ['date', 'endDate', 'role', 'job', 'rate'];
+const RANKED: readonly Meaning[] = [...SINGLE, 'times', 'hours', 'breakLength', 'person'];
+const ROWS_COMPARED = 60;
+
+/** "Time" or "Shift" may head ranges, punches, hours or the names of shifts. */
+function meaningOfTimes(column: Contents, isPunchLog: boolean): Meaning {
+  if (contents.holdsRanges(column)) return 'times';
+  if (contents.holdsOnlyDates(column)) return 'date';
+  const isClock = column.moments.some(
+    ({ date, time }) => time && (date ?? (time.clock === 'amPm' || time.minutes >= 13 * 60)),
+  );
+  if (contents.holdsClockTimes(column) && !unitNamedBy(column.header) && (isClock || isPunchLog)) return 'times';
+  return contents.holdsLengths(column) && /\btime\b/.test(wordsOf(column.header)) ? 'hours' : 'ignored';
+}
+
+/** Holds what a header suggests against what the column holds. */
+function confirmed(meaning: Meaning, column: Contents, isPunchLog: boolean): Meaning {
+  const { header, samples, moments } = column;
+  const onlyIf = (fits: boolean) => (fits ? meaning : 'ignored');
+  if (samples.length === 0) return 'ignored';
+  if (contents.holdsDirections(column)) return 'kind';
+  const isDates = contents.holdsOnlyDates(column) && (namesADate(header) || !moments.some(hasTime));
+  switch (meaning) {
+    case 'date':
+      return onlyIf(moments.some(({ date }) => date) || (namesADate(header) && !contents.holdsWeekdays(column)));
+    case 'start':
+      return isDates ? 'date' : onlyIf(moments.some(hasTime));
+    case 'end':
+      return isDates ? 'endDate' : onlyIf(moments.some(hasTime));
+    case 'times':
+      return meaningOfTimes(column, isPunchLog);
+    case 'hours':
+      return contents.holdsRanges(column) ? 'times' : onlyIf(contents.holdsLengths(column));
+    case 'breakStart':
+    case 'breakEnd':
+      return onlyIf(!isDates);
+    case 'breakLength':
+      return samples.some(saysUnpaid) && !samples.some((cell) => readBreaks(cell)?.length) ? 'breakPaid' : meaning;
+    case 'breakPaid':
+      return onlyIf(
+        samples.some(
+          (cell) => saysPaid(cell) || saysUnpaid(cell) || (/\D/.test(cell) && (saysYes(cell) || saysNo(cell))),
+        ),
+      );
+    case 'kind':
+      return contents.holdsRanges(column) && wordsOf(header) === 'in out' ? 'times' : meaning;
+    case 'role':
+    case 'job':
+      return onlyIf(contents.holdsWords(column));
+    default:
+      return meaning;
+  }
+}
+
+function ignore(guesses: readonly (Guess | undefined)[]): void {
+  for (const guess of guesses) if (guess) guess.meaning = 'ignored';
+}
+
+const withMeaning = (guesses: Guess[], meaning: Meaning): Guess[] =>
+  guesses.filter((guess) => guess.meaning === meaning);
+
+const topRank = (guesses: readonly (Guess | undefined)[]): number =>
+  Math.max(-1, ...guesses.map((guess) => guess?.rank ?? -1));
+
+/** What sets a column apart from others of its meaning: "Break 1" from "Lunch", but not "Break (h)" from "Break (min)". */
+function identityOf({ header, meaning, rank }: Guess, index: number): string | number {
+  if (meaning === 'breakLength')
+    return String(wordsOf(header).match(new RegExp(`${BREAK_WORDS}|\\b(\\d|[ap]m)\\b`, 'g')));
+  return SINGLE.includes(meaning) || (meaning === 'hours' && rank !== RANK.partOfHours) ? '' : index;
+}
+
+function keepBest(rivals: Guess[]): void {
+  const top = topRank(rivals);
+  const best = rivals.filter(({ rank }) => rank === top);
+  const identities = best.map(identityOf);
+  const kept = best.filter((guess, index) => identities.indexOf(identityOf(guess, index)) === index);
+  ignore(rivals.filter((guess) => !kept.includes(guess)));
+}
+
+/** Actual punches win over scheduled or rounded ones. Pairs of one rank are all kept, as In, Out, In, Out. */
+function lesserPunches(guesses: Guess[]): (Guess | undefined)[] {
+  const [starts, ends] = [withMeaning(guesses, 'start'), withMeaning(guesses, 'end')];
+  const [paired, times] = [[...starts, ...ends], withMeaning(guesses, 'times')];
+  const top = topRank(paired);
+  if (starts.length === 0 || (top === RANK.scheduled && topRank(times) > top)) return times.length > 0 ? paired : [];
+  if (starts.length !== ends.length)
+    return [...times, ...paired.filter(({ rank }) => rank < Math.min(top, RANK.plain))];
+  const pairs = starts.map((start, index) => [start, ends[index]]);
+  return [...times, ...pairs.filter((pair) => topRank(pair) < top).flat()];
+}
+
+/** Whether "Break In" or "Break Out" starts the break depends on the clock, but the start always comes first. */
+function pairBreakPunches(guesses: Guess[]): void {
+  if (withMeaning(guesses, 'breakEnd').length > 0) return;
+  for (const [index, guess] of withMeaning(guesses, 'breakStart').entries())
+    if (index % 2 === 1) guess.meaning = 'breakEnd';
+}
+
+/** A plain "Rate" that rises with the hours is the row's amount. */
+function isAmount(rateAt: number, hoursAt: number, body: readonly Row[]): boolean {
+  const pairs = body
+    .slice(0, ROWS_COMPARED)
+    .map(({ cells }) => ({
+      rate: Number(readDecimal(cells[rateAt] ?? '')),
+      hours: readLength(cells[hoursAt] ?? '')?.amount ?? 0,
+    }))
+    .filter(({ rate, hours }) => rate > 0 && hours > 0);
+  const perHour = new Set(pairs.map(({ rate, hours }) => (rate / hours).toPrecision(2)));
+  return perHour.size * 2 <= new Set(pairs.map(({ rate }) => rate)).size && pairs.length > 0;
+}
+
+function findDates(guesses: Guess[]): void {
+  const unused = withMeaning(guesses, 'ignored');
+  const isDated = guesses.some(
+    (guess) =>
+      guess.meaning === 'date' ||
+      (['start', 'times'].includes(guess.meaning) && contents.holdsDates(guess) && !contents.holdsRanges(guess)),
+  );
+  const parts = unused.filter(({ header }) => /^(year|month|day|ano|mes|dia)$/.test(wordsOf(header)));
+  const unnamed = unused.filter((guess) => wordsOf(guess.header).length < 5 && contents.holdsDates(guess)).slice(0, 1);
+  if (!isDated) for (const guess of parts.length > 1 ? parts : unnamed) guess.meaning = 'date';
+
+  const [date] = withMeaning(guesses, 'date');
+  if (!date) return;
+  const hasTimes = guesses.some(({ meaning }) => meaning === 'start' || meaning === 'times');
+  if (!hasTimes && contents.holdsDates(date) && !contents.holdsOnlyDates(date)) {
+    date.meaning =
+      guesses.some(({ meaning }) => meaning === 'end' || meaning === 'hours') && !guesses.some(contents.holdsDirections)
+        ? 'start'
+        : 'times';
+    return;
+  }
+  // A weekday can settle the order of day and month, and a missing year.
+  const weekday = unused.find(contents.holdsWeekdays);
+  const isOpen = date.moments.some(
+    (moment) => moment.date && !moment.date.weekday && !(moment.date.order && moment.date.numbers.length === 3),
+  );
+  if (weekday && isOpen) weekday.meaning = 'date';
+}
+
+export function guessColumns(columns: Contents[], body: readonly Row[]): Meaning[] {
+  const isPunchLog = columns.some(contents.holdsDirections);
+  const guesses = columns.map((column): Guess => {
+    const { meaning, rank } = hintOf(column.header) ?? { meaning: 'ignored', rank: 0 };
+    return { ...column, rank, meaning: confirmed(meaning, column, isPunchLog) };
+  });
+  const job = withMeaning(guesses, 'role').find(({ header }) => /^(job|trabajo|empleo)$/.test(wordsOf(header)));
+
+  for (const meaning of RANKED) keepBest(withMeaning(guesses, meaning));
+  ignore(lesserPunches(guesses));
+  pairBreakPunches(guesses);
+  findDates(guesses);
+  // Beside a "Role", a "Job" is the employer.
+  if (job?.meaning === 'ignored' && withMeaning(guesses, 'job').length === 0) job.meaning = 'job';
+
+  const rateAt = guesses.findIndex(({ meaning, rank }) => meaning === 'rate' && rank === RANK.plainRate);
+  if (
+    isAmount(
+      rateAt,
+      guesses.findIndex(({ meaning }) => meaning === 'hours'),
+      body,
+    )
+  )
+    ignore([guesses[rateAt]]);
+  return guesses.map(({ meaning }) => meaning);
+}
