@@ -1,10 +1,16 @@
 import basic from '../../tests/fixtures/cases/basic.json';
 import law from '../../tests/fixtures/cases/law.json';
+import paystubs from '../../tests/fixtures/cases/paystubs.json';
 import published from '../../tests/fixtures/cases/published.json';
 import { runCase } from './run-case';
 
 test.each([...basic, ...law, ...published])('$id: $about', (worked) => {
   expect(runCase(worked)).toEqual({ id: worked.id, ...worked.expect });
+});
+
+test.each(paystubs)('$id: $about', (worked) => {
+  const { outcome, causes, shortBy } = runCase(worked).audit;
+  expect({ outcome, cause: causes[0], shortBy }).toMatchObject(worked.expect);
 });
 
 test.each([

@@ -1,0 +1,57 @@
+import { addUp } from '../model/lists';
+import { wallTimeOf, type WallTime } from '../model/punch';
+import { isTimed, type Shift } from '../model/shift';
+
+/** How a stub's minutes may stray from a payroll's, because the log is a little off the time clock. */
+export interface Noise {
+  mean: number;
+  deviation: number;
+  /** The most that a near fit allows. */
+  reach: number;
+  /** The minutes stray by whole steps. */
+  step: number;
+  /** The part of a minute that a cause takes and the engine cannot. An exact fit must show just that. */
+  remainder?: number;
+}
+
+export const NOISE_MINUTES_PER_SHIFT = 3;
+
+/** How far a logged punch is taken to be from the clock's. Two such punches make a deviation of two minutes. */
+const SLIPS = [-2, -1, 0, 1, 2];
+
+export const clockNoise = (shiftCount: number): Noise => ({
+  mean: 0,
+  deviation: 2 * Math.sqrt(Math.max(1, shiftCount)),
+  reach: NOISE_MINUTES_PER_SHIFT * shiftCount + 1,
+  step: 1,
+});
+
+export interface Rounding {
+  step: number;
+  start: (wall: WallTime) => WallTime;
+  end: (wall: WallTime) => WallTime;
+}
+
+/** Under rounding, a slip of a minute changes nothing, or else a whole step. */
+export function roundingNoise(shifts: readonly Shift[], rounding: Rounding): Noise {
+  const { step } = rounding;
+  let mean = 0;
+  let variance = 0;
+  for (const shift of shifts) {
+    for (const side of ['start', 'end'] as const) {
+      const wall = wallTimeOf(shift[side]);
+      const moved = (slip: number) => rounding[side](wall + slip) - rounding[side](wall);
+      const average = addUp(SLIPS, moved) / SLIPS.length;
+      mean += side === 'end' ? average : -average;
+      variance += addUp(SLIPS, (slip) => (moved(slip) - average) ** 2) / SLIPS.length;
+    }
+  }
+  const deviation = Math.max(Math.sqrt(variance), step / 4);
+  // Clocked breaks add odd minutes. With no whole steps to vouch for it, rounding gets only the usual allowance.
+  if (shifts.some(({ breaks }) => breaks.some(isTimed))) return { ...clockNoise(shifts.length), mean, deviation };
+  return { mean, deviation, reach: Math.abs(mean) + 3.5 * deviation, step };
+}
+
+/** How unlikely it is that noise alone moved this many minutes: the negative logarithm of its probability. */
+export const surpriseAt = (minutes: number, { deviation, step }: Noise): number =>
+  (minutes / deviation) ** 2 / 2 + Math.max(0, Math.log((Math.sqrt(2 * Math.PI) * deviation) / step));
