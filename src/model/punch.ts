@@ -1,8 +1,9 @@
 import { dateOf, dayOf, isDate, MINUTES_PER_DAY, modulo, twoDigitsAt, type IsoDate } from './calendar';
+import { compareText } from './lists';
 
 /**
  * A moment as the wall clock showed it, with its offset: `2027-01-04T09:00-05:00`, always 22 characters.
- * Order punches by `instantOf`, never as text.
+ * Order punches by `comparePunches`, never as text.
  */
 export type Punch = string;
 
@@ -43,6 +44,12 @@ export function offsetOf(punch: Punch): number {
 }
 
 export const instantOf = (punch: Punch): Instant => wallTimeOf(punch) - offsetOf(punch);
+
+/** Earliest first. Punches with the same offset are in order as text, which spares reading their dates. */
+export function comparePunches(a: Punch, b: Punch): number {
+  if (offsetOf(a) !== offsetOf(b)) return instantOf(a) - instantOf(b);
+  return compareText(a, b);
+}
 
 /** Drops the seconds. */
 export const instantAt = (moment: Date): Instant => Math.floor(moment.getTime() / 60_000);

@@ -3,7 +3,7 @@ import { MINUTES_PER_DAY } from './calendar';
 import * as field from './fields';
 import type { Id, Timestamp } from './fields';
 import { compareText } from './lists';
-import { instantOf, isPunch, wallTimeOf, type Punch } from './punch';
+import { comparePunches, instantOf, isPunch, wallTimeOf, type Punch } from './punch';
 import type { RolePay } from './role';
 import { isZone, type Zone } from './zone';
 
@@ -80,8 +80,8 @@ export const isOverADay = (span: Span): boolean =>
 
 /** The order in which shifts are priced: by start, then end, then creation. */
 export const compareShifts = (a: Shift, b: Shift): number =>
-  instantOf(a.start) - instantOf(b.start) ||
-  instantOf(a.end) - instantOf(b.end) ||
+  comparePunches(a.start, b.start) ||
+  comparePunches(a.end, b.end) ||
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);
 

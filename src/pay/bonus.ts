@@ -10,7 +10,6 @@ import {
   type MealPremiumLine,
   type Workweek,
 } from './line';
-import { totalsOf } from './totals';
 import type { DaySpan } from './workweek';
 
 export function earnedOver({ earnedFrom, date }: OtherPay): DaySpan {
@@ -25,10 +24,10 @@ export function earnedOver({ earnedFrom, date }: OtherPay): DaySpan {
 export function bonusLines(pay: OtherPay, weeks: Workweek[], meals: readonly MealPremiumLine[]): BonusLine[] {
   const share = otherPayAmount(pay).div(weeks.length);
   return weeks.flatMap((week) => {
-    const hours = week.lines.filter(isHoursLine).filter(usesRegularRate);
+    const hours = week.lines.filter(isHoursLine);
     // A flat sum pays for regular hours only, so overtime has had none of it (Alvarado v. Dart Container).
     const isFlat = pay.kind === 'promisedBonus' && hours.some((line) => line.rules.set.flatBonusOverRegularHours);
-    const spreadMinutes = isFlat ? totalsOf(week.lines).minutes.regular : week.minutes;
+    const spreadMinutes = isFlat ? week.regularMinutes : week.minutes;
     if (spreadMinutes === 0) return [];
 
     const lines: BonusLine[] = [];
@@ -38,7 +37,9 @@ export function bonusLines(pay: OtherPay, weeks: Workweek[], meals: readonly Mea
       else
         lines.push({ kind: 'bonus', day: dayOf(pay.date), pay, week, raises, minutes, share, spreadMinutes, factor });
     };
-    for (const line of hours.filter(isPastLimit)) add(line.kind, multiplierOf(line).sub(isFlat ? 0 : 1), line.minutes);
+    for (const line of hours.filter(isPastLimit).filter(usesRegularRate)) {
+      add(line.kind, multiplierOf(line).sub(isFlat ? 0 : 1), line.minutes);
+    }
     for (const meal of meals) if (meal.week === week) add('mealPremium', new Fraction(1), meal.minutes);
     return lines;
   });

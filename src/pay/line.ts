@@ -1,4 +1,4 @@
-import type Fraction from 'fraction.js';
+import Fraction from 'fraction.js';
 import type { Day } from '../model/calendar';
 import type { Differential, DifferentialTerms } from '../model/differential';
 import { exact, type Money } from '../model/money';
@@ -14,10 +14,19 @@ export type Band = (typeof BANDS)[number];
 /** The limit that put some hours in their band. */
 export type Limit = 'none' | 'weekly' | 'daily' | 'consecutive' | 'seventhDay';
 
+/** Minutes toward the daily limits: all that were worked, and those that no daily limit made overtime. */
+export interface DayCount {
+  worked: number;
+  straight: number;
+}
+
 export interface Workweek extends DaySpan {
   /** The hours and differentials that make up the regular rate. */
   lines: (HoursLine | DifferentialLine)[];
   minutes: number;
+  regularMinutes: number;
+  /** Each workday that has paid time, by its place in the week. */
+  days: (DayCount | undefined)[];
   /** Leave that the rule set counts toward the weekly limit. */
   leaveMinutes: number;
   /** Straight-time pay, with differentials and tip credit, over hours worked (29 CFR 778.110, .115, .207). */
@@ -103,20 +112,29 @@ export const usesRegularRate = (line: HoursLine): boolean => line.rules.terms.ba
 
 export const baseOf = (line: HoursLine): Money => (usesRegularRate(line) ? line.week.regularRate : line.rate);
 
-let latest: { rate: Money; multiplier: Fraction; base: Money; hourly: Money } | undefined;
+/** `rate + (multiplier − 1) × base`, over one denominator so that it is reduced only once. */
+function withExtra(rate: Money, multiplier: Fraction, base: Money): Money {
+  const extra = { n: (multiplier.n - multiplier.d) * base.n, d: multiplier.d * base.d };
+  return new Fraction(rate.n * extra.d + extra.n * rate.d, rate.d * extra.d);
+}
 
-/** `rate + (multiplier − 1) × base`. Lines in a row mostly repeat their operands, so the latest answer is kept. */
-function overtimeRate(rate: Money, multiplier: Fraction, base: Money): Money {
-  if (latest?.rate !== rate || latest.multiplier !== multiplier || latest.base !== base) {
-    latest = { rate, multiplier, base, hourly: rate.add(multiplier.sub(1).mul(base)) };
-  }
-  return latest.hourly;
+const latest = new Map<Band, { rules: Rules; rate: Money; base: Money; hourly: Money }>();
+
+/** Lines in a row mostly repeat their operands, so each band keeps its latest answer. */
+function overtimeRate(line: HoursLine): Money {
+  const { kind, rules, rate } = line;
+  const base = baseOf(line);
+  const known = latest.get(kind);
+  if (known?.rules === rules && known.rate === rate && known.base === base) return known.hourly;
+  const hourly = withExtra(rate, multiplierOf(line), base);
+  latest.set(kind, { rules, rate, base, hourly });
+  return hourly;
 }
 
 /** What one hour of a line is worth. */
 export function hourlyOf(line: HourlyLine): Money {
   if (line.kind === 'bonus') return line.share.mul(60, line.spreadMinutes).mul(line.factor);
-  return isPastLimit(line) ? overtimeRate(line.rate, multiplierOf(line), baseOf(line)) : line.rate;
+  return isPastLimit(line) ? overtimeRate(line) : line.rate;
 }
 
 export function amountOf(line: PayLine): Money {

@@ -41,20 +41,35 @@ function splitAtClockChange({ start, end, offset }: Stretch, endOffset: number, 
   return [
     { start, end: change, offset },
     { start: change, end, offset: endOffset },
-  ];
+  ].filter((part) => part.start < part.end);
 }
 
-function without(stretches: Stretch[], from: Instant, to: Instant): Stretch[] {
+function partsOutside({ start, end, offset }: Stretch, from: Instant, to: Instant): Stretch[] {
+  const before = { start, end: Math.min(end, from), offset };
+  const after = { start: Math.max(start, to), end, offset };
+  if (start < from) return end > to ? [before, after] : [before];
+  return end > to ? [after] : [];
+}
+
+/** What is left when the time between two instants is taken out. */
+export function without(stretches: Stretch[], from: Instant, to: Instant): Stretch[] {
   if (to <= from) return stretches;
-  const left = [];
-  for (const { start, end, offset } of stretches) {
-    if (start < from) left.push({ start, end: Math.min(end, from), offset });
-    if (end > to) left.push({ start: Math.max(start, to), end, offset });
-  }
-  return left;
+  // Most shifts lose one break from one stretch, and `flatMap` would cost more than the rest of their pricing.
+  if (stretches.length === 1 && stretches[0]) return partsOutside(stretches[0], from, to);
+  return stretches.flatMap((stretch) => partsOutside(stretch, from, to));
 }
 
-function lengthOf(stretches: Stretch[]): number {
+/** What the clock showed as a paid minute began. The first is minute 0. */
+export function wallTimeOfMinute(stretches: Stretch[], minute: number): WallTime {
+  let left = minute;
+  for (const { start, end, offset } of stretches) {
+    if (left < end - start) return start + left + offset;
+    left -= end - start;
+  }
+  return Infinity;
+}
+
+export function lengthOf(stretches: Stretch[]): number {
   let minutes = 0;
   for (const { start, end } of stretches) minutes += end - start;
   return minutes;

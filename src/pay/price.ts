@@ -5,14 +5,14 @@ import type { Log } from '../model/log';
 import { ZERO } from '../model/money';
 import { raisesOvertime, type OtherPay } from '../model/other-pay';
 import { bonusLines, earnedOver } from './bonus';
-import { Classifier } from './classify';
-import { DifferentialPricer } from './differentials';
-import type { PayLine } from './line';
+import { addHoursLines, type RollingDay } from './classify';
+import { differentialPricer } from './differentials';
+import type { PayLine, Workweek } from './line';
 import { mealPremiums } from './meal-premium';
 import { holidayCreditOf, regularRateOf } from './regular-rate';
 import { rulesOf, type Rules } from './rules';
-import { sliceShifts } from './slice';
-import { workweekOn, workweeksOver } from './workweek';
+import { sliceShifts, type Slice } from './slice';
+import { workweekOn, workweeksOver, type DaySpan } from './workweek';
 
 /** Minutes of leave that count toward a weekly limit, by the first day of their workweek. */
 export function countedLeave(otherPay: readonly OtherPay[], history: History<Rules>): Map<Day, number> {
@@ -25,6 +25,17 @@ export function countedLeave(otherPay: readonly OtherPay[], history: History<Rul
   return minutes;
 }
 
+const newWorkweek = ({ first, last }: DaySpan, leaveMinutes: number): Workweek => ({
+  first,
+  last,
+  lines: [],
+  days: [],
+  minutes: 0,
+  regularMinutes: 0,
+  leaveMinutes,
+  regularRate: ZERO,
+});
+
 /**
  * The one pay engine: slices a job's shifts, sorts the slices into bands, and adds what whole workweeks earn. It prices
  * all that it is given, so give it whole weeks (`datesNeeded`) and cut a period out of the lines (`datedWithin`).
@@ -32,42 +43,43 @@ export function countedLeave(otherPay: readonly OtherPay[], history: History<Rul
 export function price({ job, shifts, differentials, otherPay }: Log): PayLine[] {
   const history = rulesOf(job);
   const leave = countedLeave(otherPay, history);
-  const classifiers = new Map<Day, Classifier>();
-  let latest: Classifier | undefined;
+  const weeks = new Map<Day, Workweek>();
+  let latest: Workweek | undefined;
 
-  function classifierOn(day: Day): Classifier {
-    if (latest && latest.week.first <= day && day <= latest.week.last) return latest;
-    const { first, last } = workweekOn(history, day);
-    latest =
-      classifiers.get(first) ??
-      new Classifier({ first, last, lines: [], minutes: 0, leaveMinutes: leave.get(first) ?? 0, regularRate: ZERO });
-    classifiers.set(first, latest);
+  function weekOn(day: Day): Workweek {
+    if (latest && latest.first <= day && day <= latest.last) return latest;
+    const span = workweekOn(history, day);
+    latest = weeks.get(span.first) ?? newWorkweek(span, leave.get(span.first) ?? 0);
+    weeks.set(span.first, latest);
     return latest;
   }
-  const weekOn = (day: Day) => classifierOn(day).week;
 
-  const pricers = differentials.map((differential) => new DifferentialPricer(differential));
-  sliceShifts(shifts, history, (slice) => {
-    const classifier = classifierOn(slice.day);
-    classifier.add(slice);
-    for (const pricer of pricers) pricer.add(slice, classifier.week);
+  const rollingDays: RollingDay[] = [];
+  const pricers = differentials.map(differentialPricer);
+  const withoutMeal: Slice[] = [];
+  sliceShifts(shifts, history, weekOn, (run) => {
+    addHoursLines(run, rollingDays);
+    for (const slice of run) {
+      for (const addDifferential of pricers) addDifferential(slice);
+      if (slice.shift.mealDenied) withoutMeal.push(slice);
+    }
   });
 
   const lines: PayLine[] = [];
-  for (const { week } of classifiers.values()) {
+  for (const week of weeks.values()) {
     week.regularRate = regularRateOf(week);
     for (const line of week.lines) lines.push(line);
     const credit = holidayCreditOf(week);
     if (credit) lines.push(credit);
   }
 
-  const meals = mealPremiums(shifts, history, weekOn);
+  const meals = mealPremiums(withoutMeal, weekOn);
   for (const meal of meals) lines.push(meal);
   for (const pay of otherPay) {
     lines.push({ kind: 'otherPay', day: dayOf(pay.date), pay });
     if (!raisesOvertime(pay.kind)) continue;
-    const weeks = workweeksOver(history, earnedOver(pay)).map(({ first }) => weekOn(first));
-    lines.push(...bonusLines(pay, weeks, meals));
+    const earnedIn = workweeksOver(history, earnedOver(pay)).map(({ first }) => weekOn(first));
+    lines.push(...bonusLines(pay, earnedIn, meals));
   }
   return lines;
 }

@@ -1,18 +1,18 @@
 import { exact, sum, type Money } from '../model/money';
 import { amountOf, hourlyOf, isPastLimit, type HolidayCreditLine, type Workweek } from './line';
-import { Tally } from './tally';
+import { addMinutes, hourlyOver, type Tally } from './tally';
 
 export function regularRateOf({ lines, minutes }: Workweek): Money {
-  const straightTime = new Tally();
+  const straightTime: Tally = new Map();
   for (const line of lines) {
     if (line.kind === 'differential') {
-      if (!line.creditable) straightTime.add(line.rate, line.minutes);
+      if (!line.creditable) addMinutes(straightTime, line.rate, line.minutes);
     } else {
-      straightTime.add(line.rate, line.minutes);
-      if (line.shift.tipCredit !== null) straightTime.add(exact(line.shift.tipCredit), line.minutes);
+      addMinutes(straightTime, line.rate, line.minutes);
+      if (line.shift.tipCredit !== null) addMinutes(straightTime, exact(line.shift.tipCredit), line.minutes);
     }
   }
-  return straightTime.hourlyOver(minutes);
+  return hourlyOver(straightTime, minutes);
 }
 
 const isCreditable = (line: Workweek['lines'][number]): boolean => line.kind === 'differential' && line.creditable;

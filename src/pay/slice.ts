@@ -3,67 +3,66 @@ import { termsOn, type History } from '../model/dated';
 import { exact, type Money } from '../model/money';
 import type { Instant, WallTime } from '../model/punch';
 import { compareShifts, type Shift } from '../model/shift';
-import { paidTimeOf, type PaidTime } from './paid-time';
+import type { Workweek } from './line';
+import { paidTimeOf, without, type Stretch } from './paid-time';
 import { workdayOf, type Rules } from './rules';
 
-/** Minutes counted so far toward a limit: all that were worked, and those that no daily limit had made overtime. */
-export interface Count {
-  worked: number;
-  straight: number;
-}
-
-/** Paid time that no break, clock change or edge of a day runs through. */
+/** The paid time that one shift has in one workday. */
 export interface Slice {
   shift: Shift;
   rules: Rules;
   rate: Money;
   day: Day;
-  start: WallTime;
-  minutes: number;
-  /** Shared by the slices that one daily limit counts together: a shift's, a workday's or a rolling 24 hours'. */
-  daily: Count;
-  /** Shared by the slices of shifts that touch. */
-  run: Count;
+  week: Workweek;
+  stretches: Stretch[];
 }
 
-const newCount = (): Count => ({ worked: 0, straight: 0 });
+/** The first paid instant outside a workday, if there is one. */
+function firstOutside(day: Day, stretches: Stretch[], rules: Rules): Instant | undefined {
+  const opens = day * MINUTES_PER_DAY + rules.workdayStart;
+  const closes = opens + MINUTES_PER_DAY;
+  for (const { start, end, offset } of stretches) {
+    // Clocks that go back can return to the workday before.
+    if (start + offset < opens) return start;
+    if (end + offset > closes) return Math.max(start, closes - offset);
+  }
+  return undefined;
+}
 
-/** The workday of a shift's typed start. */
-export const startDayOf = (time: PaidTime, rules: Rules): Day => workdayOf(time.typedStart + time.startOffset, rules);
+/**
+ * Cuts shifts into slices, in the order in which they are priced, and hands over one run at a time: the slices of
+ * shifts that touch or overlap. A shift with no paid time has no slice.
+ */
+export function sliceShifts(
+  shifts: readonly Shift[],
+  history: History<Rules>,
+  weekOn: (day: Day) => Workweek,
+  take: (run: Slice[]) => void,
+): void {
+  function slicesOf(shift: Shift, rules: Rules, typedStart: WallTime, paid: Stretch[]): Slice[] {
+    if (!paid[0]) return [];
+    const isSplit = rules.terms.overnight === 'split';
+    const day = workdayOf(isSplit ? paid[0].start + paid[0].offset : typedStart, rules);
+    const edge = isSplit ? firstOutside(day, paid, rules) : undefined;
+    const stretches = edge === undefined ? paid : without(paid, edge, Infinity);
+    const slice = { shift, rules, rate: exact(shift.rate), day, week: weekOn(day), stretches };
+    if (edge === undefined) return [slice];
+    return [slice, ...slicesOf(shift, rules, typedStart, without(paid, -Infinity, edge))];
+  }
 
-/** Cuts shifts into slices, in the order in which they are priced. */
-export function sliceShifts(shifts: readonly Shift[], history: History<Rules>, take: (slice: Slice) => void): void {
-  const workdays = new Map<Day, Count>();
-  let run = newCount();
+  let run: Slice[] = [];
   let runEnd: Instant = -Infinity;
-  let rolling = newCount();
-  let rollingEnd: Instant = -Infinity;
-
   for (const shift of [...shifts].sort(compareShifts)) {
     const rules = termsOn(history, shift.start);
-    const { overnight, dailyPer, roundingMinutes } = rules.terms;
-    const time = paidTimeOf(shift, roundingMinutes);
-    const rate = exact(shift.rate);
-    const own = newCount();
-    if (time.start > runEnd) run = newCount();
-    runEnd = Math.max(runEnd, time.end);
-
-    for (const { start, end, offset } of time.stretches) {
-      for (let from = start, to = end; from < end; from = to, to = end) {
-        const day = overnight === 'whole' ? startDayOf(time, rules) : workdayOf(from + offset, rules);
-        if (overnight === 'split') to = Math.min(to, (day + 1) * MINUTES_PER_DAY + rules.workdayStart - offset);
-
-        let daily = own;
-        if (dailyPer === 'day' && rules.set.rollingDay) {
-          if (from >= rollingEnd) [rolling, rollingEnd] = [newCount(), from + MINUTES_PER_DAY];
-          to = Math.min(to, rollingEnd);
-          daily = rolling;
-        } else if (dailyPer === 'day') {
-          daily = workdays.get(day) ?? newCount();
-          workdays.set(day, daily);
-        }
-        take({ shift, rules, rate, day, start: from + offset, minutes: to - from, daily, run });
-      }
+    const time = paidTimeOf(shift, rules.terms.roundingMinutes);
+    const slices = slicesOf(shift, rules, time.typedStart + time.startOffset, time.stretches);
+    if (time.start > runEnd) {
+      take(run);
+      run = slices;
+    } else {
+      run.push(...slices);
     }
+    runEnd = Math.max(runEnd, time.end);
   }
+  take(run);
 }

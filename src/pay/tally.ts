@@ -1,32 +1,54 @@
 import Fraction from 'fraction.js';
 import { ZERO, type Money } from '../model/money';
 
-const gcd = (a: bigint, b: bigint): bigint => (b === 0n ? a : gcd(b, a % b));
+/** Minutes at each hourly rate. Exact arithmetic is slow, so minutes are added first and each rate multiplies once. */
+export type Tally = Map<Money, number>;
 
-/** Minutes at hourly rates. Exact arithmetic is slow, so it adds whole minutes and multiplies once for each rate. */
-export class Tally {
-  private readonly minutesAt = new Map<Money, number>();
-
-  add(hourly: Money, minutes: number): void {
-    this.minutesAt.set(hourly, (this.minutesAt.get(hourly) ?? 0) + minutes);
-  }
-
-  amount(): Money {
-    return this.hourlyOver(60);
-  }
-
-  /** The hourly rate that would pay the same amount in this many minutes. */
-  hourlyOver(minutes: number): Money {
-    if (this.minutesAt.size === 0) return ZERO;
-    // Reducing after each step would cost more than all the rest: ten years of regular rates share no denominator.
-    let numerator = 0n;
-    let denominator = 1n;
-    for (const [rate, count] of this.minutesAt) {
-      if (count === minutes && this.minutesAt.size === 1) return rate;
-      const common = gcd(denominator, rate.d);
-      numerator = numerator * (rate.d / common) + rate.s * rate.n * BigInt(count) * (denominator / common);
-      denominator *= rate.d / common;
-    }
-    return new Fraction(numerator, denominator * BigInt(minutes));
-  }
+export function addMinutes(tally: Tally, hourly: Money, minutes: number): void {
+  tally.set(hourly, (tally.get(hourly) ?? 0) + minutes);
 }
+
+/** A fraction that is not in lowest terms. `Fraction` reduces after each step, which costs more than all the rest. */
+interface Ratio {
+  n: bigint;
+  d: bigint;
+}
+
+const NOTHING: Ratio = { n: 0n, d: 1n };
+
+/** Years of regular rates need a denominator hundreds of digits long, so rates are added in batches up to this. */
+const BATCH_DENOMINATOR = BigInt(1e60);
+
+function gcd(a: bigint, b: bigint): bigint {
+  while (b !== 0n) {
+    const rest = a % b;
+    a = b;
+    b = rest;
+  }
+  return a;
+}
+
+function plus(a: Ratio, b: Ratio): Ratio {
+  if (a.n === 0n) return b;
+  const common = gcd(a.d, b.d);
+  const added = b.n * (a.d / common);
+  if (common === b.d) return { n: a.n + added, d: a.d };
+  const scale = b.d / common;
+  return { n: a.n * scale + added, d: a.d * scale };
+}
+
+/** The hourly rate that would pay the same amount in this many minutes. */
+export function hourlyOver(tally: Tally, minutes: number): Money {
+  if (tally.size === 0) return ZERO;
+  let total = NOTHING;
+  let batch = NOTHING;
+  for (const [rate, count] of tally) {
+    if (tally.size === 1 && count === minutes) return rate;
+    batch = plus(batch, { n: rate.s * rate.n * BigInt(count), d: rate.d });
+    if (batch.d > BATCH_DENOMINATOR) [total, batch] = [plus(total, batch), NOTHING];
+  }
+  const { n, d } = plus(total, batch);
+  return new Fraction(n, d * BigInt(minutes));
+}
+
+export const amountIn = (tally: Tally): Money => hourlyOver(tally, 60);

@@ -1,7 +1,7 @@
 import { dayOf, type DateRange } from '../model/calendar';
-import { sum, type Money } from '../model/money';
+import type { Money } from '../model/money';
 import { amountOf, hourlyOf, type Band, type PayLine } from './line';
-import { Tally } from './tally';
+import { addMinutes, amountIn, type Tally } from './tally';
 
 /** The rows that a gross is split into. */
 export const PAY_ROWS = ['regular', 'overtime', 'double', 'premium', 'other'] as const;
@@ -39,18 +39,20 @@ const forEachRow = <Value>(valueOf: (row: PayRow) => Value): Record<PayRow, Valu
 
 export function totalsOf(lines: readonly PayLine[]): Totals {
   const minutes = { regular: 0, overtime: 0, double: 0 };
-  const tallies = forEachRow(() => new Tally());
+  const tallies = forEachRow((): Tally => new Map());
   for (const line of lines) {
     const tally = tallies[rowOf(line)];
-    if (line.kind === 'otherPay' || line.kind === 'holidayCredit') tally.add(amountOf(line), 60);
-    else tally.add(hourlyOf(line), line.minutes);
+    if (line.kind === 'otherPay' || line.kind === 'holidayCredit') addMinutes(tally, amountOf(line), 60);
+    else addMinutes(tally, hourlyOf(line), line.minutes);
     if (line.kind === 'regular') minutes.regular += line.minutes;
     else if (line.kind === 'overtime') minutes.overtime += line.minutes;
     else if (line.kind === 'double') minutes.double += line.minutes;
   }
-  const pay = forEachRow((row) => tallies[row].amount());
+  const pay = forEachRow((row) => amountIn(tallies[row]));
+  const gross: Tally = new Map();
+  for (const row of PAY_ROWS) addMinutes(gross, pay[row], 60);
   const netMinutes = minutes.regular + minutes.overtime + minutes.double;
-  return { minutes, netMinutes, pay, gross: sum(Object.values(pay)) };
+  return { minutes, netMinutes, pay, gross: amountIn(gross) };
 }
 
 /** Cuts a period out of whole priced weeks. */
