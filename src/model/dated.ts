@@ -1,4 +1,5 @@
 import type { IsoDate } from './calendar';
+import { compareText } from './lists';
 
 /** Terms that hold from a date until the next entry's. `null` is "from the beginning". */
 export type Dated<Terms> = Terms & { from: IsoDate | null };
@@ -22,7 +23,14 @@ export function mapTerms<Terms>(
   return [change(first), ...later.map(change)];
 }
 
-export const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+function withKeysInOrder(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => compareText(a, b)));
+}
+
+/** Whether two stored values are equal. A form or a schema may give the same fields in another order. */
+export const isSame = (a: unknown, b: unknown): boolean =>
+  JSON.stringify(a, withKeysInOrder) === JSON.stringify(b, withKeysInOrder);
 
 function withEntryOn<Terms>(history: History<Terms>, from: IsoDate): History<Terms> {
   if (history.some((entry) => entry.from === from)) return history;

@@ -49,10 +49,13 @@ export function scheduledPeriod({ type, anchor, startDays }: PaySchedule, date: 
 /** The job's pay period that holds a date. A change of schedule cuts a period short, so periods never overlap. */
 export function periodOn({ terms }: Scheduled, date: IsoDate): DateRange {
   let { from, to } = scheduledPeriod(termsOn(terms, date).schedule, date);
-  for (const [index, entry] of terms.entries()) {
-    if (index === 0 || entry.from === null || isSame(entry.schedule, terms[index - 1]?.schedule)) continue;
-    if (from < entry.from && entry.from <= date) from = entry.from;
-    if (date < entry.from && entry.from <= to) to = addDays(entry.from, -1);
+  for (const { from: changed, schedule } of terms) {
+    if (changed === null || changed <= from || changed > to) continue;
+    // Another anchor for the same weeks, say, is no change.
+    const before = termsOn(terms, addDays(changed, -1)).schedule;
+    if (isSame(scheduledPeriod(before, changed), scheduledPeriod(schedule, changed))) continue;
+    if (changed <= date) from = changed;
+    else to = addDays(changed, -1);
   }
   return { from, to };
 }

@@ -21,7 +21,11 @@ export function earnedOver({ earnedFrom, date }: OtherPay): DaySpan {
  * What a bonus adds to the overtime of the workweeks it was earned over, which share it equally (29 CFR 778.209). The
  * lines are dated with the bonus, so an earlier paystub never turns short after the fact.
  */
-export function bonusLines(pay: OtherPay, weeks: Workweek[], meals: readonly MealPremiumLine[]): BonusLine[] {
+export function bonusLines(
+  pay: OtherPay,
+  weeks: Workweek[],
+  meals: ReadonlyMap<Workweek, MealPremiumLine[]>,
+): BonusLine[] {
   const share = otherPayAmount(pay).div(weeks.length);
   return weeks.flatMap((week) => {
     const hours = week.lines.filter(isHoursLine);
@@ -40,7 +44,7 @@ export function bonusLines(pay: OtherPay, weeks: Workweek[], meals: readonly Mea
     for (const line of hours.filter(isPastLimit).filter(usesRegularRate)) {
       add(line.kind, multiplierOf(line).sub(isFlat ? 0 : 1), line.minutes);
     }
-    for (const meal of meals) if (meal.week === week) add('mealPremium', new Fraction(1), meal.minutes);
+    for (const meal of meals.get(week) ?? []) add('mealPremium', new Fraction(1), meal.minutes);
     return lines;
   });
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { arbitraryChoice, arbitraryRecords, jobWith } from '../../tests/support/arbitrary-logs';
+import { arbitraryJob, arbitraryRecords, jobWith } from '../../tests/support/arbitrary-logs';
 import { addDays, isWithin, lengthOf } from '../model/calendar';
 import { RULE_SET_IDS } from '../model/job';
 import { punchDate } from '../model/punch';
@@ -41,14 +41,8 @@ function linesFor(log, range) {
 }
 
 function arbitraryLogs(ruleSets, { unrested = false, changes = 0 }) {
-  const choice = fc.oneof(...ruleSets.map(arbitraryChoice));
   return arbitraryRecords({ most: 60, unrested }, (date) => ({
-    job: fc
-      .uniqueArray(date, { minLength: changes, maxLength: changes })
-      .chain((dates) =>
-        fc.tuple(...[null, ...dates.sort()].map((from) => choice.map((chosen) => ({ ...chosen, from })))),
-      )
-      .map((choices) => jobWith(...choices)),
+    job: arbitraryJob(ruleSets, date, changes),
     range: fc.tuple(date, fc.constantFrom(0, 6, 13, 15)).map(([from, days]) => ({ from, to: addDays(from, days) })),
   }));
 }

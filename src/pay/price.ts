@@ -1,6 +1,7 @@
 import { dayOf, type Day } from '../model/calendar';
 import { termsOn, type History } from '../model/dated';
 import { nearestMinutes } from '../model/hours';
+import { groupBy } from '../model/lists';
 import type { Log } from '../model/log';
 import { ZERO } from '../model/money';
 import { raisesOvertime, type OtherPay } from '../model/other-pay';
@@ -75,11 +76,12 @@ export function price({ job, shifts, differentials, otherPay }: Log): PayLine[] 
 
   const meals = mealPremiums(withoutMeal, weekOn);
   for (const meal of meals) lines.push(meal);
+  const mealsByWeek = groupBy(meals, ({ week }) => week);
   for (const pay of otherPay) {
     lines.push({ kind: 'otherPay', day: dayOf(pay.date), pay });
     if (!raisesOvertime(pay.kind)) continue;
     const earnedIn = workweeksOver(history, earnedOver(pay)).map(({ first }) => weekOn(first));
-    lines.push(...bonusLines(pay, earnedIn, meals));
+    lines.push(...bonusLines(pay, earnedIn, mealsByWeek));
   }
   return lines;
 }

@@ -66,7 +66,10 @@ export const RULE_SETS: Record<RuleSetId, RuleSet> = {
     seventhDayDoubleHours: 8,
     mealPremium: true,
     flatBonusOverRegularHours: true,
-    source: { citation: 'California Labor Code 500, 510', checkedOn: '2027-01-08' },
+    source: {
+      citation: 'California Labor Code 226.7, 500, 510; Alvarado v. Dart; Ferra v. Loews',
+      checkedOn: '2027-01-08',
+    },
     leavesOut: ['exemptJobs', 'alternativeSchedules', 'restBreakPremium'],
   },
   alaska: {
@@ -88,7 +91,7 @@ export const RULE_SETS: Record<RuleSetId, RuleSet> = {
     terms: { ...US, dailyOtHours: 12, overnight: 'split' },
     consecutiveHours: 12,
     holidayRateIsOrdinary: true,
-    source: { citation: 'COMPS Order, 7 CCR 1103-1', checkedOn: '2027-01-08' },
+    source: { citation: 'COMPS Order, 7 CCR 1103-1, rule 4.1; Hamilton v. Amazon', checkedOn: '2027-01-08' },
     leavesOut: ['exemptJobs', 'restBreakPremium'],
   },
   ontario: {
@@ -101,7 +104,7 @@ export const RULE_SETS: Record<RuleSetId, RuleSet> = {
     country: 'CA',
     terms: { ...CANADA, dailyOtHours: 8, dailyDoubleHours: 12 },
     firstWeekday: 7,
-    source: { citation: 'Employment Standards Act, ss. 35, 40', checkedOn: '2027-01-08' },
+    source: { citation: 'Employment Standards Act, s. 40', checkedOn: '2027-01-08' },
     leavesOut: CANADA_LEAVES_OUT,
   },
   alberta: {

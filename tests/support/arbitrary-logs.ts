@@ -197,3 +197,12 @@ export const jobWith = (...choices) => ({
   ...JOB,
   terms: choices.map((chosen) => ({ ...JOB.terms[0], ...termsOfRuleSet(chosen.ruleSet), ...chosen })),
 });
+
+/** A job on some of these rule sets, whose terms change on that many dates. */
+export function arbitraryJob(ruleSets, date, changes) {
+  const choice = fc.oneof(...ruleSets.map(arbitraryChoice));
+  return fc
+    .uniqueArray(date, { minLength: changes, maxLength: changes })
+    .chain((dates) => fc.tuple(...[null, ...dates.sort()].map((from) => choice.map((chosen) => ({ ...chosen, from })))))
+    .map((choices) => jobWith(...choices));
+}
