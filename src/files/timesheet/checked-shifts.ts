@@ -44,7 +44,10 @@ function shiftFrom(entry: Entry, { zone, today }: Here): ReadShift | Fault {
   if (Math.max(role.length, job.length) > MAX_NAME_LENGTH) cautions.push('nameCut');
   if (note.length > MAX_NOTE_LENGTH) cautions.push('noteCut');
   return {
-    ...times,
+    start,
+    end,
+    zone: times.zone,
+    breaks,
     role: cutTo(role, MAX_NAME_LENGTH),
     job: cutTo(job, MAX_NAME_LENGTH),
     rate: entry.rate,

@@ -1,9 +1,10 @@
 import { elapsedMinutes, type Span } from '../../model/shift';
-import { namesAMeal, saysBreak, saysPaid } from './cells/labels';
+import { mentionsRest, namesAMeal, saysBreak, saysPaid, saysUnpaid } from './cells/labels';
 import type { Question, Reading, ReadShift, Skipped } from './reading';
 
 /** Pieces of work no further apart than this are one shift with a break. */
 export const LONGEST_GAP = 90;
+const LONGEST_REST = 20;
 /** Rounding both punches to a quarter of an hour moves a duration by up to this much. */
 const ROUNDING_SLACK = 14;
 
@@ -42,10 +43,15 @@ export const isAsked = (value: object): value is Asked => 'question' in value;
 export const agrees = (minutes: number, stated: number | undefined): boolean =>
   stated !== undefined && Math.abs(minutes - stated) <= ROUNDING_SLACK;
 
+/** A short rest break is paid unless it says otherwise (29 CFR 785.18). */
+export const isPaidBreak = (span: Span, labels: readonly string[]): boolean =>
+  labels.some(saysPaid) ||
+  (elapsedMinutes(span) <= LONGEST_REST && labels.some(mentionsRest) && !labels.some(saysUnpaid));
+
 export function kindOf(span: Span, names: readonly string[], note: string): Entry['kind'] {
   const isLong = elapsedMinutes(span) > LONGEST_GAP;
   // A server's three hours of "Lunch" are the lunch shift, and a note of "30 min break" is about a shift.
   const labels = isLong ? names.filter((name) => !namesAMeal(name)) : [...names, note];
   if (!labels.some(saysBreak)) return 'work';
-  return labels.some(saysPaid) ? 'paidBreak' : 'unpaidBreak';
+  return isPaidBreak(span, labels) ? 'paidBreak' : 'unpaidBreak';
 }

@@ -16,6 +16,8 @@ test.each([
   ['UTF-16', Buffer.from('\uFEFFDate,In', 'utf16le'), { code: 'notUtf8' }],
   ['UTF-16 with no mark', Buffer.from('Date,In', 'utf16le'), { code: 'notUtf8' }],
   ['nothing', Buffer.from(''), { code: 'empty' }],
+  ['a header alone', Buffer.from('Date,In,Out\n'), { code: 'empty' }],
+  ['ten million quotes', Buffer.from(`1,${'"'.repeat(10_000_001)}`), { code: 'brokenQuotes', row: 1 }],
   ['blank rows', Buffer.from(' \n,,,\n'), { code: 'empty' }],
   ['a calendar with no events', Buffer.from('BEGIN:VCALENDAR\nEND:VCALENDAR'), { code: 'empty' }],
   ['a calendar cut short', Buffer.from(fixture('roster.ics').slice(0, 300)), { code: 'unreadable' }],

@@ -3,7 +3,7 @@ import { addUp } from '../../model/lists';
 import { instantOf } from '../../model/punch';
 import { elapsedMinutes, isOverADay, sharedMinutes, type Span } from '../../model/shift';
 import type { Steps } from '../../model/steps';
-import { excerptOf, fold } from './cells/text';
+import { excerptOf, nameKey } from './cells/text';
 import { LONGEST_GAP, type Entries, type Entry } from './entry';
 import { forEachInSteps } from './in-steps';
 import type { SkipReason } from './reading';
@@ -25,7 +25,10 @@ function follows(earlier: Span, later: Span, longestGap: number): boolean {
 const isSameSpan = (a: Span, b: Span): boolean => a.start === b.start && a.end === b.end;
 
 const isSameWork = (a: Entry, b: Entry): boolean =>
-  a.rate === b.rate && a.origin === b.origin && fold(a.role) === fold(b.role) && fold(a.job) === fold(b.job);
+  a.rate === b.rate &&
+  a.origin === b.origin &&
+  nameKey(a.role) === nameKey(b.role) &&
+  nameKey(a.job) === nameKey(b.job);
 
 function extend(shift: Entry, piece: Entry): void {
   if (shift.end !== piece.start) shift.timedBreaks.push({ start: shift.end, end: piece.start });

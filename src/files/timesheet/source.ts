@@ -43,7 +43,7 @@ export type Opened = { source: Source } | { problem: Problem };
 /** The header is not counted. */
 export const isPastRowLimit = (rows: number): boolean => rows - 1 > MAX_ROWS;
 
-export const hasText = (cell: string): boolean => /[^\s_=*:.–—-]/.test(cell);
+export const hasText = (cell: string): boolean => /[^\s_=*:.`–—-]/.test(cell);
 
 /** Blank cells past any real table's width are dropped. */
 export const rowOf = (number: number, cells: string[]): Row => ({
@@ -53,7 +53,8 @@ export const rowOf = (number: number, cells: string[]): Row => ({
 
 export function sourceOf(sheets: Sheet[]): Opened {
   const [first, ...others] = sheets.filter(({ rows }) => rows.length > 0);
-  if (!first) return { problem: { code: 'empty' } };
+  const hasFigures = sheets.some(({ rows }) => rows.some(({ cells }) => cells.some((cell) => /\d/.test(cell))));
+  if (!first || !hasFigures) return { problem: { code: 'empty' } };
   if (sheets.some(({ rows }) => isPastRowLimit(rows.length))) return { problem: TOO_MANY_ROWS };
   const tooWide = sheets.some(({ rows }) => rows.some(({ cells }) => cells.length > MAX_COLUMNS));
   return tooWide ? { problem: { code: 'unreadable' } } : { source: { sheets: [first, ...others] } };

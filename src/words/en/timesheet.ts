@@ -4,7 +4,7 @@ export const timesheet = {
     tooManyRows: 'This file has more than {{limit, number}} rows. Export fewer dates at a time.',
     unpacksTooLarge: 'This workbook unpacks to more than {{limit}} MB. Save the sheet with your hours as “CSV UTF-8”.',
     notUtf8: 'This file is not UTF-8 text. Open it in a spreadsheet and save it as “CSV UTF-8” or .xlsx.',
-    empty: 'There are no rows or events here. Check the dates you exported, and try again.',
+    empty: 'There are no dates or times here. Check the dates you exported, and try again.',
     oldWorkbook: 'This is an old .xls workbook, or it has a password. Save it as .xlsx with no password.',
     unreadable: 'This file is damaged, or is not a timesheet. Export it again as CSV, .xlsx or .ics.',
     brokenQuotes:
@@ -12,7 +12,7 @@ export const timesheet = {
   },
   question: {
     sheet: 'Which sheet holds your hours?',
-    columns: 'Which columns hold the date, and the start and end or the hours?',
+    columns: 'Which columns hold the date, the start and end (or the hours), and any unpaid break?',
     person: 'This file holds several people. Which one is you?',
     dateOrder: 'In a date such as “{{text}}”, which comes first?',
     year: '“{{text}}” has no year. Which year is it in?',

@@ -85,8 +85,8 @@ function entryAt(occurrence: Stamp, event: TimedEvent, clocks: Clocks, zone: Zon
     end: punchAt(endOf(event, occurrence, clocks), zone),
   };
   return {
-    ...span,
     kind: kindOf(span, [event.title], ''),
+    ...span,
     timedBreaks: [],
     untimedMinutes: 0,
     statedMinutes: undefined,

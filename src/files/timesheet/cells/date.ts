@@ -1,4 +1,4 @@
-import { ALL_DATES, dayOf, partsOf, type Day, type Weekday } from '../../../model/calendar';
+import { ALL_DATES, MINUTES_PER_DAY, partsOf, type Day, type Weekday } from '../../../model/calendar';
 import type { DateOrder } from '../reading';
 
 /** A date as a cell gives it, before the file's order and year are known. */
@@ -46,11 +46,12 @@ const LAST_YEAR = partsOf(ALL_DATES.to).year;
 
 export const isWeekday = (folded: string): boolean => WEEKDAYS.has(folded.replace(/[.,]$/, ''));
 
-export function dayFrom(year = NaN, month = NaN, day = NaN): Day | undefined {
+const firstOf = (year: number, month: number): Day => Date.UTC(year, month - 1) / (MINUTES_PER_DAY * 60_000);
+
+function dayFrom(year = NaN, month = NaN, day = NaN): Day | undefined {
   if (!(year >= FIRST_YEAR && year <= LAST_YEAR && month >= 1 && month <= 12 && day >= 1)) return undefined;
-  const firstOf = (of: number) => dayOf(of > 12 ? `${year + 1}-01-01` : `${year}-${String(of).padStart(2, '0')}-01`);
-  const found = firstOf(month) + day - 1;
-  return found < firstOf(month + 1) ? found : undefined;
+  const found = firstOf(year, month) + day - 1;
+  return found < firstOf(year, month + 1) ? found : undefined;
 }
 
 /** Reads `2026-04-06`, `20260406`, `4/6/26`, `mon 4/6`, `apr 6th, 2026`, `06-apr-26` or `6 de abril de 2026`. */

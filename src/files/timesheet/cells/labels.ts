@@ -1,7 +1,7 @@
 import { fold, LONGEST_VALUE } from './text';
 
 export const BREAK_WORDS =
-  'breaks?|lunch|meals?|descansos?|pausas?|almuerzo|almorzar|comida|comer|colacion|refrigerio|receso';
+  'breaks?|brk|pauses?|lunch|meals?|descansos?|pausas?|almuerzo|almorzar|comida|comer|colacion|refrigerio|receso';
 
 const says =
   (pattern: RegExp) =>
@@ -29,6 +29,7 @@ export const saysBreak = says(
   ),
 );
 
+export const mentionsRest = says(/\brest\b/);
 export const namesAMeal = says(/^(lunch|meals?|almuerzo|comida)$/);
 
 export const saysTimeOff = says(

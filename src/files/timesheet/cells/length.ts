@@ -11,6 +11,7 @@ export interface Length {
 
 const NUMBER = String.raw`(\d+(?:[.,]\d*)?|[.,]\d+)`;
 const PLAIN = new RegExp(`^${NUMBER}$`);
+const FRACTION = / ?([13])[/⁄](4|(?<=1.)2)\b/;
 const CLOCK = /^(\d*):([0-5]?\d)(?::[0-5]?\d(?:[.,]\d+)?)?(?: ?h[a-z]*)?$/;
 const WORDED = new RegExp(
   String.raw`^(?:pt)?(?:${NUMBER} ?h(?:s|rs?|ours?|oras?)?[.,]? ?)?(?:${NUMBER} ?(?:m(?:ins?|inutes?|inutos?)?\.?|'|$) ?)?(?:\d+ ?s[a-z]*)?$`,
@@ -18,10 +19,12 @@ const WORDED = new RegExp(
 
 const numberOf = (digits = ''): number => Number(digits.replace(',', '.'));
 
-/** Reads `30`, `7,5`, `0:30`, `3:0:0`, `0,5h`, `30 min` or `7h 30m`. Seconds are dropped. */
+/** Reads `30`, `7,5`, `0:30`, `3:0:0`, `0,5h`, `7½`, `30 min` or `7h 30m`. Seconds are dropped. */
 export function readLength(cell: string): Length | undefined {
   if (cell.length > LONGEST_VALUE || !/\d/.test(cell)) return undefined;
-  const text = fold(cell).replace(/^\+/, '');
+  const text = fold(cell)
+    .replace(/^\+/, '')
+    .replace(FRACTION, (_, over: string, under: string) => String(Number(over) / Number(under)).slice(1));
   if (PLAIN.test(text)) return { amount: numberOf(text) };
   const found = CLOCK.exec(text) ?? WORDED.exec(text);
   return found ? { amount: numberOf(found[1]) * 60 + numberOf(found[2]), unit: 'minutes' } : undefined;

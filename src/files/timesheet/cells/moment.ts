@@ -77,6 +77,7 @@ export const isDayFraction = (cell: string): boolean => /^0[.,]\d{3,}$/.test(cel
 function readFolded(folded: string): Moment | undefined {
   const text = folded
     .replace(/ (?:at|@|a las?|-) (?=\d\d?:)/, ' ')
+    .replace(/:\d\d?:\d\d?\b/, (rest) => rest.replace(/:(?=\d\b)/g, ':0'))
     .replace(/^(\d{8})t(\d\d)(\d\d)(?:\d\d)?/, '$1 $2:$3')
     .replace(/(?<=\d{4}) \([a-z ]{4,}\)$/, '');
   const found = TIME.exec(/(?:utc|gmt)\+1$/.test(text) ? text : text.replace(NEXT_DAY, '')) ?? LOOSE_TIME.exec(text);

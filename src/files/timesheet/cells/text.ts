@@ -3,17 +3,26 @@ import { hasText } from '../source';
 /** No header, date, time or label is longer, and the limit keeps every pattern quick. */
 export const LONGEST_VALUE = 120;
 
-const PLAIN_ASCII = /^[ -~]*$/;
-
 /** Lower case, with no accents or stray spaces. */
 export function fold(text: string): string {
-  const plain = PLAIN_ASCII.test(text) ? text : text.normalize('NFKD').replace(/[\u0300-\u036f\u200b-\u200f]/g, '');
-  return plain.toLowerCase().replace(/\s+/g, ' ').trim();
+  const isTidy = !/[^ -~]| {2}/.test(text);
+  const plain = isTidy
+    ? text
+    : text
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036f\u200b-\u200f]/g, '')
+        .replace(/\s+/g, ' ');
+  return plain.toLowerCase().trim();
 }
+
+/** The same for every way of typing one name. */
+export const nameKey = (name: string): string => fold(name.replace(/[.,]/g, ' '));
 
 /** What a cell says: not a filler such as `-` or `N/A`, nor the `'` or `="…"` that keeps it text in a spreadsheet. */
 export function valueOf(cell = ''): string {
-  const value = cell.trim().replace(/^'|^="(.*)"$/, '$1');
+  const text = cell.trim();
+  if (/^\d/.test(text)) return text;
+  const value = text.replace(/^'|^="(.*)"$/, '$1');
   return hasText(value) && !/^(#?n\/a|null|nan)$/i.test(value) ? value : '';
 }
 

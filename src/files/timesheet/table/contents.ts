@@ -1,8 +1,9 @@
 import { isWeekday } from '../cells/date';
 import { directionOf } from '../cells/labels';
-import { readLength } from '../cells/length';
+import { minutesIn, readLength } from '../cells/length';
 import { isDateOrTime, isDayFraction, readMoment, readRanges, type Moment } from '../cells/moment';
 import { fold, valueOf } from '../cells/text';
+import { LONGEST_GAP } from '../entry';
 import type { Table } from './find-table';
 
 const SAMPLES = 60;
@@ -50,6 +51,16 @@ export const holdsRanges = (column: Contents): boolean => mostly(figuresOf(colum
 export const holdsLengths = (column: Contents): boolean => mostly(figuresOf(column), readLength);
 export const holdsWeekdays = ({ samples }: Contents): boolean => mostly(samples, (cell) => isWeekday(fold(cell)));
 export const holdsWords = ({ samples }: Contents): boolean => samples.some((cell) => /[^\d\s.,:/$€£-]/.test(cell));
+
+export function holdsBreaks({ samples }: Contents): boolean {
+  const lengths = samples.flatMap((cell) => readLength(cell) ?? []);
+  const isWhole = samples.every((cell) => !/\d[.,:]\d|\d ?[hm]/i.test(cell));
+  const minutes = lengths.map((length) => minutesIn(length, isWhole ? 'minutes' : 'hours'));
+  // A column of 15s or 20s may as well be a rate, and one of 0s and 1s a flag.
+  return (
+    minutes.every((each) => each <= LONGEST_GAP) && minutes.some((each) => each > 0 && (!isWhole || each % 30 === 0))
+  );
+}
 
 export function holdsDirections({ samples }: Contents): boolean {
   const directions = samples.map(directionOf);

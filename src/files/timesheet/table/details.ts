@@ -1,14 +1,14 @@
 import { MAX_RATE } from '../../../model/fields';
 import type { Decimal } from '../../../model/money';
 import { readDecimal } from '../../../words/read-number';
-import { LONGEST_VALUE } from '../cells/text';
+import { fold } from '../cells/text';
 import { isAsked, isFault, type Asked, type Details, type Fault } from '../entry';
 import { ANSWERS, type Meaning } from '../reading';
 import type { Row } from '../source';
 import type { Context, Habits } from './habits';
 import { valuesIn } from './layout';
 
-const PER_HOUR = / ?(?:\/|per|an|por|la) ?(?:h|hr|hour|hora)\.?$/i;
+const PER_HOUR = / ?(?:\/|per|an|por|la) ?(?:h|hr|hour|hora)\.?$/;
 const MARKS = { dot: '.', comma: ',' } as const;
 
 /** With two to four decimals, as a stub prints it. */
@@ -20,7 +20,7 @@ function asRate(decimal: Decimal | undefined): Decimal | undefined {
 
 function readRate(text: string, { decimalMark }: Habits): { rate: Decimal | null } | Fault | Asked {
   if (text === '') return { rate: null };
-  const amount = text.slice(0, LONGEST_VALUE).replace(PER_HOUR, '').replace(/\s+/g, ' ');
+  const amount = fold(text).replace(PER_HOUR, '');
   const marks = decimalMark ? [decimalMark] : ANSWERS.decimalMark;
   const [rate, other = rate] = marks.flatMap((mark) => asRate(readDecimal(amount, MARKS[mark])) ?? []);
   if (!rate) return { reason: 'badRate', text };

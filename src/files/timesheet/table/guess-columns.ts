@@ -1,13 +1,13 @@
 import { readDecimal } from '../../../words/read-number';
-import { readBreaks } from '../cells/break-cell';
-import { BREAK_WORDS, saysNo, saysPaid, saysUnpaid, saysYes } from '../cells/labels';
+import { hasYear } from '../cells/date';
+import { BREAK_WORDS } from '../cells/labels';
 import { readLength } from '../cells/length';
-import { hasTime } from '../cells/moment';
 import type { Meaning } from '../reading';
 import type { Row } from '../source';
+import { confirmed } from './confirm-column';
 import * as contents from './contents';
 import type { Contents } from './contents';
-import { hintOf, namesADate, RANK, unitNamedBy, wordsOf, type Hint } from './header-words';
+import { hintOf, RANK, wordsOf, type Hint } from './header-words';
 
 type Guess = Contents & Hint;
 
@@ -15,56 +15,10 @@ type Guess = Contents & Hint;
 const SINGLE: readonly Meaning[] = ['date', 'endDate', 'role', 'job', 'rate'];
 const RANKED: readonly Meaning[] = [...SINGLE, 'times', 'hours', 'breakLength', 'person'];
 const ROWS_COMPARED = 60;
-
-/** "Time" or "Shift" may head ranges, punches, hours or the names of shifts. */
-function meaningOfTimes(column: Contents, isPunchLog: boolean): Meaning {
-  if (contents.holdsRanges(column)) return 'times';
-  if (contents.holdsOnlyDates(column)) return 'date';
-  const isClock = column.moments.some(
-    ({ date, time }) => time && (date ?? (time.clock === 'amPm' || time.minutes >= 13 * 60)),
-  );
-  if (contents.holdsClockTimes(column) && !unitNamedBy(column.header) && (isClock || isPunchLog)) return 'times';
-  return contents.holdsLengths(column) && /\btime\b/.test(wordsOf(column.header)) ? 'hours' : 'ignored';
-}
-
-/** Holds what a header suggests against what the column holds. */
-function confirmed(meaning: Meaning, column: Contents, isPunchLog: boolean): Meaning {
-  const { header, samples, moments } = column;
-  const onlyIf = (fits: boolean) => (fits ? meaning : 'ignored');
-  if (samples.length === 0) return 'ignored';
-  if (contents.holdsDirections(column)) return 'kind';
-  const isDates = contents.holdsOnlyDates(column) && (namesADate(header) || !moments.some(hasTime));
-  switch (meaning) {
-    case 'date':
-      return onlyIf(moments.some(({ date }) => date) || (namesADate(header) && !contents.holdsWeekdays(column)));
-    case 'start':
-      return isDates ? 'date' : onlyIf(moments.some(hasTime));
-    case 'end':
-      return isDates ? 'endDate' : onlyIf(moments.some(hasTime));
-    case 'times':
-      return meaningOfTimes(column, isPunchLog);
-    case 'hours':
-      return contents.holdsRanges(column) ? 'times' : onlyIf(contents.holdsLengths(column));
-    case 'breakStart':
-    case 'breakEnd':
-      return onlyIf(!isDates);
-    case 'breakLength':
-      return samples.some(saysUnpaid) && !samples.some((cell) => readBreaks(cell)?.length) ? 'breakPaid' : meaning;
-    case 'breakPaid':
-      return onlyIf(
-        samples.some(
-          (cell) => saysPaid(cell) || saysUnpaid(cell) || (/\D/.test(cell) && (saysYes(cell) || saysNo(cell))),
-        ),
-      );
-    case 'kind':
-      return contents.holdsRanges(column) && wordsOf(header) === 'in out' ? 'times' : meaning;
-    case 'role':
-    case 'job':
-      return onlyIf(contents.holdsWords(column));
-    default:
-      return meaning;
-  }
-}
+const WHICH_BREAK = new RegExp(
+  String.raw`${BREAK_WORDS}|\b(?:\d|[ap]m|morning|afternoon|first|second|third|other)\b`,
+  'g',
+);
 
 function ignore(guesses: readonly (Guess | undefined)[]): void {
   for (const guess of guesses) if (guess) guess.meaning = 'ignored';
@@ -76,11 +30,17 @@ const withMeaning = (guesses: Guess[], meaning: Meaning): Guess[] =>
 const topRank = (guesses: readonly (Guess | undefined)[]): number =>
   Math.max(-1, ...guesses.map((guess) => guess?.rank ?? -1));
 
-/** What sets a column apart from others of its meaning: "Break 1" from "Lunch", but not "Break (h)" from "Break (min)". */
+/** Tells "Break 1" from "Break 2" and "Lunch", but not "Break (h)" from "Break (min)". */
 function identityOf({ header, meaning, rank }: Guess, index: number): string | number {
-  if (meaning === 'breakLength')
-    return String(wordsOf(header).match(new RegExp(`${BREAK_WORDS}|\\b(\\d|[ap]m)\\b`, 'g')));
+  if (meaning === 'breakLength') return String(wordsOf(header).replace(/s\b/g, '').match(WHICH_BREAK));
   return SINGLE.includes(meaning) || (meaning === 'hours' && rank !== RANK.partOfHours) ? '' : index;
+}
+
+/** Beside a break's length, a column of the same name may only count the breaks or say that one was taken. */
+function breakCounts(breaks: Guess[]): Guess[] {
+  const isCount = ({ samples }: Guess) => samples.every((cell) => /^(?:[0-4]|\D+)$/.test(cell));
+  const measured = breaks.filter((guess) => !isCount(guess)).map(identityOf);
+  return breaks.filter((guess, index) => isCount(guess) && measured.includes(identityOf(guess, index)));
 }
 
 function keepBest(rivals: Guess[]): void {
@@ -131,7 +91,7 @@ function findDates(guesses: Guess[]): void {
       (['start', 'times'].includes(guess.meaning) && contents.holdsDates(guess) && !contents.holdsRanges(guess)),
   );
   const parts = unused.filter(({ header }) => /^(year|month|day|ano|mes|dia)$/.test(wordsOf(header)));
-  const unnamed = unused.filter((guess) => wordsOf(guess.header).length < 5 && contents.holdsDates(guess)).slice(0, 1);
+  const unnamed = unused.filter((guess) => !hintOf(guess.header) && contents.holdsDates(guess)).slice(0, 1);
   if (!isDated) for (const guess of parts.length > 1 ? parts : unnamed) guess.meaning = 'date';
 
   const [date] = withMeaning(guesses, 'date');
@@ -147,7 +107,7 @@ function findDates(guesses: Guess[]): void {
   // A weekday can settle the order of day and month, and a missing year.
   const weekday = unused.find(contents.holdsWeekdays);
   const isOpen = date.moments.some(
-    (moment) => moment.date && !moment.date.weekday && !(moment.date.order && moment.date.numbers.length === 3),
+    (moment) => moment.date && !moment.date.weekday && !(moment.date.order && hasYear(moment.date)),
   );
   if (weekday && isOpen) weekday.meaning = 'date';
 }
@@ -160,6 +120,7 @@ export function guessColumns(columns: Contents[], body: readonly Row[]): Meaning
   });
   const job = withMeaning(guesses, 'role').find(({ header }) => /^(job|trabajo|empleo)$/.test(wordsOf(header)));
 
+  ignore(breakCounts(withMeaning(guesses, 'breakLength')));
   for (const meaning of RANKED) keepBest(withMeaning(guesses, meaning));
   ignore(lesserPunches(guesses));
   pairBreakPunches(guesses);
@@ -168,13 +129,7 @@ export function guessColumns(columns: Contents[], body: readonly Row[]): Meaning
   if (job?.meaning === 'ignored' && withMeaning(guesses, 'job').length === 0) job.meaning = 'job';
 
   const rateAt = guesses.findIndex(({ meaning, rank }) => meaning === 'rate' && rank === RANK.plainRate);
-  if (
-    isAmount(
-      rateAt,
-      guesses.findIndex(({ meaning }) => meaning === 'hours'),
-      body,
-    )
-  )
-    ignore([guesses[rateAt]]);
+  const hoursAt = guesses.findIndex(({ meaning }) => meaning === 'hours');
+  if (isAmount(rateAt, hoursAt, body)) ignore([guesses[rateAt]]);
   return guesses.map(({ meaning }) => meaning);
 }

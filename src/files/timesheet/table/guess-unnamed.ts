@@ -10,16 +10,6 @@ import type { Contents } from './contents';
 
 const ROWS_COMPARED = 60;
 
-function looksLikeBreaks({ samples }: Contents): boolean {
-  const lengths = samples.flatMap((cell) => readLength(cell) ?? []);
-  if (lengths.length === 0) return false;
-  if (lengths.every((length) => minutesIn(length, 'hours') <= LONGEST_GAP)) return true;
-  // A column of 15s or 20s may as well be a rate.
-  const isMinutes =
-    samples.every((cell) => !/[.,:]/.test(cell)) && lengths.every(({ amount }) => amount <= LONGEST_GAP);
-  return isMinutes && lengths.some(({ amount }) => amount % 30 === 0);
-}
-
 /** Whether the column follows the time from each row's first punch to its last, less a break. */
 function looksLikeHours(index: number, punchesAt: number[], body: readonly Row[]): boolean {
   const fits = body.slice(0, ROWS_COMPARED).flatMap(({ cells }) => {
@@ -57,7 +47,7 @@ export function guessUnnamed(columns: Contents[], body: readonly Row[]): Meaning
 
   const [range, breakRange] = free(contents.holdsRanges);
   const clocks = free(
-    (column, index) => index > (date ?? -1) && contents.holdsClockTimes(column) && !looksLikeBreaks(column),
+    (column, index) => index > (date ?? -1) && contents.holdsClockTimes(column) && !contents.holdsBreaks(column),
   );
   const punchesAt =
     clocks.length > 1 ? clocks.slice(0, clocks.length - (clocks.length % 2)) : range === undefined ? clocks : [range];
@@ -80,7 +70,7 @@ export function guessUnnamed(columns: Contents[], body: readonly Row[]): Meaning
       ),
     )[0],
   );
-  give('breakLength', (clocks.length > 1 ? range : breakRange) ?? free(looksLikeBreaks)[0]);
+  give('breakLength', (clocks.length > 1 ? range : breakRange) ?? free(contents.holdsBreaks)[0]);
   const isRate = ({ samples }: Contents) =>
     samples.length > 0 && samples.every((cell) => /\D/.test(cell) && Number(readDecimal(cell)) < 100);
   give(

@@ -1,4 +1,4 @@
-import { BREAK_WORDS, saysPaid, saysUnpaid } from '../cells/labels';
+import { BREAK_WORDS, mentionsRest, saysPaid, saysUnpaid } from '../cells/labels';
 import type { Unit } from '../cells/length';
 import { fold, LONGEST_VALUE } from '../cells/text';
 import type { Meaning } from '../reading';
@@ -12,9 +12,11 @@ export interface Hint {
 /** The ranks that carry a meaning beyond their order. */
 export const RANK = { scheduled: 0, derived: 1, plain: 2, punched: 3, actual: 4, partOfHours: 2, plainRate: 1 };
 
+const OF_NO_USE: Hint = { meaning: 'ignored', rank: 0 };
+
 /** Finds the words of `STARTTIME` or `clockindate`, which have no case to go by. */
 const GLUED =
-  /(clocked|clock|punch|check|sign|time|date|break|lunch|meal|shift|start|end|stop|total|hourly|pay|first|last|full|employee|job|work|unpaid|scheduled|actual|hora|fecha|in|out)(?=(?:in|out|time|date|start|end|break|hours|minutes|rate|name|code|title|type|entrada|salida|inicio|fin){1,3}\b)/g;
+  /(clocked|clock|punch|check|sign|time|date|break|lunch|meal|shift|start|end|stop|total|hourly|pay|first|last|full|employee|job|work|unpaid|scheduled|actual|hora|fecha|in|out)(?=(?:in|out|punch|time|date|start|end|break|hours|minutes|rate|name|code|title|type|entrada|salida|inicio|fin){1,3}\b)/g;
 
 export const wordsOf = (header: string): string =>
   fold(header.slice(0, LONGEST_VALUE).replace(/([a-z]{2})(?=[A-Z][a-z]|ID)/g, '$1 '))
@@ -29,10 +31,10 @@ const anyOf = (words: string): RegExp => new RegExp(`\\b(?:${words})\\b`);
 const named = (words: string): RegExp => new RegExp(`^(?:nombre (?:del? )?)?(?:${words})(?: name| s)?(?: \\d)?$`);
 
 const START = anyOf(
-  'in|start|starts|started|starting|begin|began|from|arrival|arrived|login|on|entrada|inicio|desde|ingreso|llegada|comienzo|entro',
+  'in|start|starts|started|starting|begin|began|from|arrival|arrived|login|on|entrada|inicio|desde|ingreso|llegada|comienzo|entro|^de$',
 );
 const END = anyOf(
-  'out|end|ends|ended|ending|stop|stopped|finish|finished|to|until|departure|left|logout|off|salida|fin|final|hasta|termino|egreso|salio|finalizacion',
+  'out|end|ends|ended|ending|stop|stopped|finish|finished|to|until|departure|left|logout|off|salida|fin|final|hasta|termino|egreso|salio|finalizacion|^a$',
 );
 const RETURN = anyOf('back|return|regreso|vuelta|retorno');
 const BREAK = anyOf(BREAK_WORDS);
@@ -43,9 +45,9 @@ const SCHEDULED = anyOf(
 );
 const PUNCHED = anyOf('in|out|clock|clocked|punch|timesheet|entrada|salida');
 const ACTUAL = anyOf('actual|real|reales');
-const DERIVED = anyOf('rounded|adjusted|utc|gmt|redondead[oa]');
+const DERIVED = anyOf('rounded|adjusted|edited|approved|utc|gmt|redondead[oa]');
 const NOT_ABOUT_THE_SHIFT = anyOf(
-  'id|ids|number|count|approved|approval|edited|modified|created|updated|submitted|exported|printed|pay period|payroll|pay date|week|weekly|semana|hire|birth|vs|variance|difference|diff|diferencia|late|early|adjustment|tips|propinas|penalty|premium|violation|cumulative|cum|balance|pto|sick|vacation|holiday|leave|^period|^periodo|^time off',
+  'id|ids|number|count|(?:approved|edited) (?:at|on|by|date)|date approved|approval|modified|created|updated|submitted|exported|printed|pay period|payroll|pay date|week|weekly|semana|hire|birth|vs|variance|difference|diff|diferencia|late|early|adjustment|tips|propinas|penalty|premium|violation|cumulative|cum|balance|pto|sick|vacation|holiday|leave|^period|^periodo|paid time off|time off hours',
 );
 const ABOUT_A_PUNCH = anyOf('type|tipo|location|address|gps|ip|device|source|method|photo|exc|exception|status');
 
@@ -58,7 +60,7 @@ const NAMES: [RegExp, Meaning, number][] = [
   ],
   [
     named(
-      'employee|team member|staff(?: member)?|worker|person|associate|(?:employee )?(?:full|display)|emplead[oa]|trabajadora?|colaboradora?|persona|completo',
+      'employee|emp|who|(?:team|crew) member|staff(?: member)?|worker|person|associate|(?:employee )?(?:full|display)|emplead[oa]|trabajadora?|colaboradora?|persona|completo',
     ),
     'person',
     5,
@@ -113,28 +115,32 @@ const AMOUNTS: [RegExp, Meaning, number][] = [
     5,
   ],
   [anyOf('worked|trabajad[oa]s?|total (?:de )?(?:hours|hrs|time|horas)'), 'hours', 4],
+  [/^(?:unpaid|deducted)(?: (?:time|mins?|minutes))+$/, 'breakLength', 0],
   [anyOf('billable|unpaid|night|nocturnas'), 'ignored', 0],
   [HOURS, 'hours', 3],
   [/^(?:(?:daily |shift )?totals?|net|minutes|mins|minutos)$/, 'hours', 1],
   [
     anyOf(
-      'times?|timestamp|punch(?:es)?|shift|schedule|scheduled|actual|hora|horario|turno|jornada|marcaje|marcacion|fichaje',
+      'times?|timestamp|punch(?:es)?|shift|schedule|scheduled|actual|morning|afternoon|evening|manana|tarde|hora|horario|turno|jornada|marcaje|marcacion|fichaje',
     ),
     'times',
     2,
   ],
 ];
 
-function breakHint(words: string): Hint | undefined {
-  if (/\b(?:type|tipo|name)\b|\bis\b.*paid|(?:break|lunch|meal)(?: \d)? paid$/.test(words))
-    return { meaning: 'breakPaid', rank: 1 };
-  if (ABOUT_A_PUNCH.test(words) || SCHEDULED.test(words) || /\b(?:missed|waived|pay|cost)\b/.test(words))
-    return undefined;
-  const isPunch = START.test(words) || END.test(words) || RETURN.test(words);
-  if (saysPaid(words)) return isPunch ? undefined : { meaning: 'breakPaid', rank: 1 };
-  if (isPunch)
-    return { meaning: /\b(?:end|stop|fin)/.test(words) || RETURN.test(words) ? 'breakEnd' : 'breakStart', rank: 1 };
-  return { meaning: 'breakLength', rank: 1 + Number(words.includes('total')) + 2 * Number(saysUnpaid(words)) };
+const ABOUT_BREAK_PAY = /\b(?:type|tipo|name)\b|\bis\b.*paid|(?:break|lunch|meal)(?: \d)? paid$/;
+const NOT_A_BREAK_TAKEN = [ABOUT_A_PUNCH, SCHEDULED, anyOf('missed|waived|pay|cost')];
+
+function breakHint(words: string): Hint {
+  if (ABOUT_BREAK_PAY.test(words)) return { meaning: 'breakPaid', rank: 1 };
+  if (NOT_A_BREAK_TAKEN.some((pattern) => pattern.test(words))) return OF_NO_USE;
+  const isEnd = /\b(?:end|stop|fin)/.test(words) || RETURN.test(words);
+  const isPunch = isEnd || START.test(words) || END.test(words.replace('time off', ''));
+  if (saysPaid(words)) return isPunch ? OF_NO_USE : { meaning: 'breakPaid', rank: 1 };
+  if (isPunch) return { meaning: isEnd ? 'breakEnd' : 'breakStart', rank: 1 };
+  // Where a file tells rest breaks from others, they are the paid ones.
+  const rank = saysUnpaid(words) ? 4 : mentionsRest(words) ? 0 : 2;
+  return { meaning: 'breakLength', rank: rank + Number(words.includes('total')) };
 }
 
 function punchRank(words: string): number {
@@ -149,24 +155,23 @@ function firstMatch(rules: [RegExp, Meaning, number][], words: string): Hint | u
   return rule && { meaning: rule[1], rank: rule[2] };
 }
 
-/** Goes by the words alone. What the column holds may still overrule it. */
+/** Goes by the words alone, and gives nothing for words it does not know. What the column holds may still overrule it. */
 export function hintOf(header: string): Hint | undefined {
   const words = wordsOf(header.replace(/[$€£] ?\/ ?h\w*/i, ' hourly')).replace(
     /\b(?:in|en) (?=min|hou?r|sec|decimal)/,
     '',
   );
   const name = firstMatch(NAMES, words);
-  if (name || NOT_ABOUT_THE_SHIFT.test(words)) return name;
+  if (name || NOT_ABOUT_THE_SHIFT.test(words)) return name ?? OF_NO_USE;
   if (BREAK.test(words) && !/\b(?:less|minus|excl\w*|without|after|sin)\b/.test(words)) return breakHint(words);
 
   const [starts, ends] = [START.test(words), END.test(words)];
   if (starts || ends) {
-    if (ABOUT_A_PUNCH.test(words)) return undefined;
+    if (ABOUT_A_PUNCH.test(words)) return OF_NO_USE;
     return { meaning: starts && ends ? 'times' : starts ? 'start' : 'end', rank: punchRank(words) };
   }
   if (DATE.test(words) || /^(?:work )?(?:day|dia)$/.test(words)) return { meaning: 'date', rank: punchRank(words) };
   const amount = firstMatch(AMOUNTS, words);
-  if (amount?.meaning === 'ignored') return undefined;
   return amount && SCHEDULED.test(words) ? { ...amount, rank: RANK.scheduled } : amount;
 }
 

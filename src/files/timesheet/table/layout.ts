@@ -5,7 +5,7 @@ import { isDayFraction, readMoment, readRanges } from '../cells/moment';
 import { cutTo, LONGEST_VALUE, valueOf } from '../cells/text';
 import type { Choices, Column, Meaning } from '../reading';
 import type { Row } from '../source';
-import { contentsOf, holdsLengths } from './contents';
+import { contentsOf, holdsBreaks, holdsLengths, holdsRanges, type Contents } from './contents';
 import type { Table } from './find-table';
 import { guessColumns } from './guess-columns';
 import { guessUnnamed } from './guess-unnamed';
@@ -17,12 +17,14 @@ export interface Field {
   unit: Unit | undefined;
   isUtc: boolean;
   isUnpaid: boolean;
+  /** The next column holds its a.m. or p.m. */
+  hasAmPmBeside: boolean;
 }
 
 export interface Layout {
   columns: Column[];
   fields: (meaning: Meaning) => readonly Field[];
-  /** Whether the columns are enough to place a shift, and none that may be a break is left unexplained. */
+  /** Whether the columns are enough to place a shift, and none that may hold breaks or hours is left out unasked. */
   isUsable: boolean;
   /** The header's cells. A row with more has been split in the wrong place. */
   width: number;
@@ -46,6 +48,12 @@ function spellingOf(samples: string[]): Layout['timeSpelling'] {
 
 const startsWithADate = (cell: string): boolean => (readRanges(cell)?.[0] ?? readMoment(cell))?.date !== undefined;
 
+/** Under a header that means nothing here, a column of half hours may well be breaks. */
+const isUnknownBreak = (column: Contents): boolean => !hintOf(column.header) && holdsBreaks(column);
+
+const holdsAmPm = (column: Contents | undefined): boolean =>
+  column !== undefined && column.samples.length > 0 && column.samples.every((cell) => /^[ap]\.? ?m\.?$/i.test(cell));
+
 export function layoutOf(table: Table, chosen: Choices['columns']): Layout {
   const contents = contentsOf(table);
   const isNamed = table.header.length > 0;
@@ -55,6 +63,7 @@ export function layoutOf(table: Table, chosen: Choices['columns']): Layout {
     index,
     meaning: chosen?.[index] ?? guessed[index] ?? 'ignored',
     unit: unitNamedBy(column.header),
+    hasAmPmBeside: holdsAmPm(contents[index + 1]) && !hintOf(contents[index + 1]?.header ?? ''),
     isUtc: namesUtc(column.header),
     isUnpaid: saysUnpaid(wordsOf(column.header)),
   }));
@@ -65,8 +74,10 @@ export function layoutOf(table: Table, chosen: Choices['columns']): Layout {
 
   const starts = [...fields('start'), ...fields('times')];
   const isDated = has('date') || starts.some(({ samples }) => samples.some(startsWithADate));
-  const mayHideABreak =
-    !isNamed && !chosen && !has('breakLength') && !has('hours') && fields('ignored').some(holdsLengths);
+  const isTimeAccountedFor = starts.length > 0 && (has('breakLength') || has('breakStart') || has('hours'));
+  const mayHideTime = (column: Contents): boolean =>
+    (!isNamed && holdsRanges(column)) || (!isTimeAccountedFor && (isNamed ? isUnknownBreak : holdsLengths)(column));
+  const isUnsure = !chosen && fields('ignored').some(mayHideTime);
   const names = table.header.map(wordsOf);
   return {
     columns: columns.map(({ header, samples, meaning }) => ({
@@ -75,7 +86,7 @@ export function layoutOf(table: Table, chosen: Choices['columns']): Layout {
       meaning,
     })),
     fields,
-    isUsable: isDated && (starts.length > 0 || has('hours')) && !mayHideABreak,
+    isUsable: isDated && (starts.length > 0 || has('hours')) && !isUnsure,
     width: table.header.length || Infinity,
     hasEnds:
       has('end') ||

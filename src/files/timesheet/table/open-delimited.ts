@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { isDateOrTime } from '../cells/moment';
+import { addUp } from '../../../model/lists';
+import { isDateOrTime, readRange } from '../cells/moment';
 import {
   hasText,
   isPastRowLimit,
@@ -17,25 +18,38 @@ const SEPARATORS = ['\t', ';', ',', '|'];
 const NAMED_SEPARATOR = /^"?sep=([\t;,|])"?[\t;,| ]*\n/i;
 const SAMPLE_CHARACTERS = 16_000;
 
-/** How many headers, dates and times a separator sets free. Counting cells is fooled by titles and decimal commas. */
+function isKnown(cell: string): boolean {
+  const isHeader = !/\d\d/.test(cell) && hintOf(cell) !== undefined;
+  return !/[\t;|]/.test(cell) && (isHeader || isDateOrTime(cell) || readRange(cell) !== undefined);
+}
+
+/** How many headers, dates and times a separator sets apart. Counting cells is fooled by titles and decimal commas. */
 function scoreOf(sample: string, delimiter: string): number {
-  const cells = Papa.parse<string[]>(tightenQuotes(sample, delimiter), { delimiter, newline: '\n' }).data.flat();
-  return cells.filter((cell) => !/[\t;|]/.test(cell) && (isDateOrTime(cell) || hintOf(cell))).length;
+  const rows = Papa.parse<string[]>(tightenQuotes(sample, delimiter), { delimiter, newline: '\n' }).data;
+  return addUp(rows, (cells) => Math.max(0, cells.filter(isKnown).length - 1));
 }
 
 /** A parser sees `a, "b, c"` as three cells unless the space goes. */
 function tightenQuotes(text: string, separator: string): string {
-  return text.replace(new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*") *`, 'gm'), '$1$2');
+  // With no bound, millions of quotes in one cell overflow the pattern's stack.
+  const quoted = '"[^"]*(?:""[^"]*){0,1000}"(?!")';
+  return text.replace(new RegExp(`(^|[${separator}]) *(${quoted}) *`, 'gm'), '$1$2');
 }
 
-/** Rows copied from a page or a message are lined up with spaces. */
-const spacesToTabs = (text: string): string => text.replace(/^ +/gm, '').replace(/ {2,}/g, '\t');
+const SPACED_TIME = /(?<![\d:./])(?:\d\d?(?::\d\d){0,2} ?[ap](?:\.? ?m\.?)?(?![a-z])|\d\d?(?::\d\d){1,2})/gi;
+
+/** Rows copied from a page are lined up with spaces. Those from a message have only their times to go by. */
+const WAYS_TO_ADD_TABS = [
+  (text: string) => text.replace(/^ +/gm, '').replace(/ {2,}/g, '\t'),
+  (text: string) => text.replace(SPACED_TIME, '\t$&\t'),
+];
 
 function findSeparator(text: string): { text: string; delimiter: string } {
   const sample = text.slice(0, SAMPLE_CHARACTERS);
   const scores = SEPARATORS.map((separator) => scoreOf(sample, separator));
   const best = Math.max(...scores);
-  if (scoreOf(spacesToTabs(sample), '\t') > 2 * best) return { text: spacesToTabs(text), delimiter: '\t' };
+  const addTabs = best === 0 && WAYS_TO_ADD_TABS.find((way) => scoreOf(way(sample), '\t') > 0);
+  if (addTabs) return { text: addTabs(text), delimiter: '\t' };
   const delimiter = SEPARATORS.find((separator, index) => scores[index] === best && sample.includes(separator));
   return { text, delimiter: delimiter ?? '\t' };
 }

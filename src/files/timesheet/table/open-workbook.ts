@@ -37,7 +37,9 @@ const columnNumber = (letters: string): number =>
 function gridProblem(parts: Unzipped): Problem | undefined {
   let cells = 0;
   for (const part of Object.values(parts)) {
-    const addresses = strFromU8(part).matchAll(/[<:](?:c|row)\s(?:[^<>:]{0,200}\s)?r=["'](\D{0,9})(\d+)["'][^<>]*>/g);
+    const addresses = strFromU8(part).matchAll(
+      /<(?:\w+:)?(?:c|row)\s(?:[^<>]{0,400}\s)?r=["'](\D{0,9})(\d+)["'][^<>]*>/g,
+    );
     const filledRows = new Set<number>();
     let [lastRow, height, width] = [0, 0, 0];
     for (const [tag, letters, digits] of addresses) {

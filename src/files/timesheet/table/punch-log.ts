@@ -1,9 +1,19 @@
+import { chunksOf } from '../../../model/lists';
 import { instantOf, type Instant, type Punch } from '../../../model/punch';
 import type { Span } from '../../../model/shift';
 import type { Steps } from '../../../model/steps';
-import { directionOf, saysPaid, type Direction } from '../cells/labels';
+import { directionOf, type Direction } from '../cells/labels';
 import { excerptOf } from '../cells/text';
-import { isAsked, isFault, type Asked, type Details, type Entries, type Entry, type Fault } from '../entry';
+import {
+  isAsked,
+  isFault,
+  isPaidBreak,
+  type Asked,
+  type Details,
+  type Entries,
+  type Entry,
+  type Fault,
+} from '../entry';
 import { forEachInSteps } from '../in-steps';
 import type { Skipped, SkipReason } from '../reading';
 import { skippedRow, type DatedLine } from './dated-lines';
@@ -16,7 +26,7 @@ interface Logged {
   punch: Punch;
   instant: Instant;
   direction: Direction | undefined;
-  isPaid: boolean;
+  labels: string[];
   details: Details;
 }
 
@@ -38,20 +48,20 @@ function loggedFrom({ line, day }: DatedLine, context: Context): Logged | Fault 
   if (!punch || rival) return { reason: 'repeatedTime' };
   const details = detailsOf(line.row, context);
   if (isFault(details) || isAsked(details)) return details;
-  const kinds = valuesIn(line.row, context.layout.fields('kind'));
-  const directions = kinds.map(directionOf);
+  const labels = valuesIn(line.row, context.layout.fields('kind'));
+  const directions = labels.map(directionOf);
   const direction = directions.includes('break') ? 'break' : directions.find(Boolean);
-  return { punch, instant: instantOf(punch), direction, isPaid: kinds.some(saysPaid), details };
+  return { punch, instant: instantOf(punch), direction, labels, details };
 }
 
 function entryBetween(first: Logged, last: Logged, timedBreaks: Span[]): Entry {
   const note = [...new Set([first.details.note, last.details.note])].filter(Boolean).join('; ');
   return {
+    kind: 'work',
     ...first.details,
     note,
     start: first.punch,
     end: last.punch,
-    kind: 'work',
     timedBreaks,
     untimedMinutes: 0,
     statedMinutes: undefined,
@@ -64,13 +74,18 @@ function pairInTurn(log: readonly Logged[], { entries, skipped }: Entries): void
   for (const [index, logged] of log.entries()) {
     run.push(logged);
     if ((log[index + 1]?.instant ?? Infinity) - logged.instant <= LONGEST_UNMARKED) continue;
-    for (const [place, punch] of run.entries()) {
-      const next = run[place + 1];
-      if (run.length % 2 === 1) skipped.push(skippedPunch(punch, 'unpaired'));
-      else if (place % 2 === 0 && next) entries.push(entryBetween(punch, next, []));
-    }
+    if (run.length % 2 === 1) for (const punch of run) skipped.push(skippedPunch(punch, 'unpaired'));
+    else for (const [first, last] of chunksOf(run, 2)) if (first && last) entries.push(entryBetween(first, last, []));
     run = [];
   }
+}
+
+function unpaidBreaksIn(punches: readonly Logged[]): Span[] {
+  return chunksOf(punches, 2).flatMap(([from, to]) => {
+    if (!from || !to || from.instant === to.instant) return [];
+    const span = { start: from.punch, end: to.punch };
+    return isPaidBreak(span, from.labels) ? [] : span;
+  });
 }
 
 function pairByDirection(log: readonly Logged[], { entries, skipped }: Entries): void {
@@ -89,13 +104,7 @@ function pairByDirection(log: readonly Logged[], { entries, skipped }: Entries):
     if (!logged.direction || (logged.direction === 'out' && isOnBreak)) abandon('unpaired');
     else if (!first) abandon('noStart');
     else if (logged.direction === 'out') {
-      const breaks = open.slice(1, -1).flatMap((start, place, all) => {
-        const end = all[place + 1];
-        return place % 2 === 0 && end && !start.isPaid && end.instant > start.instant
-          ? { start: start.punch, end: end.punch }
-          : [];
-      });
-      entries.push(entryBetween(first, logged, breaks));
+      entries.push(entryBetween(first, logged, unpaidBreaksIn(open.slice(1, -1))));
       open = [];
     }
   }

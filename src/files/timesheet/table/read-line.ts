@@ -21,7 +21,7 @@ export interface Line {
 }
 
 const flatten = <Item extends object>(parts: (Item[] | Fault)[]): Item[] | Fault =>
-  parts.find(isFault) ?? parts.flatMap((part) => (isFault(part) ? [] : part));
+  parts.find(isFault) ?? parts.filter((part) => Array.isArray(part)).flat();
 
 export function dateIn(row: Row, fields: readonly Field[]): { date?: WrittenDate } | Fault {
   const text = valuesIn(row, fields).join(' ');
@@ -33,7 +33,8 @@ export function dateIn(row: Row, fields: readonly Field[]): { date?: WrittenDate
 function punchIn({ cells }: Row, field: Field | undefined, layout: Layout): TimedMoment[] | Fault {
   const text = field ? valueOf(cells[field.index]) : '';
   if (text === '' || labels.saysNoBreak(text) || labels.saysMissing(text)) return [];
-  const moment = readMoment(text, layout.timeSpelling === 'dayFraction');
+  const half = field?.hasAmPmBeside ? valueOf(cells[field.index + 1]) : '';
+  const moment = readMoment(text + half, layout.timeSpelling === 'dayFraction');
   if (!hasTime(moment)) return { reason: 'badTime', text };
   return [field?.isUtc ? { ...moment, time: { offset: 0, ...moment.time } } : moment];
 }

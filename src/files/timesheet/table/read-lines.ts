@@ -1,7 +1,7 @@
 import type { Steps } from '../../../model/steps';
 import type { WrittenDate } from '../cells/date';
 import { saysTotal } from '../cells/labels';
-import { cutTo, fold, LONGEST_VALUE } from '../cells/text';
+import { cutTo, LONGEST_VALUE, nameKey } from '../cells/text';
 import { isFault, type Fault } from '../entry';
 import { forEachInSteps } from '../in-steps';
 import { hasText, type Row } from '../source';
@@ -61,8 +61,8 @@ export function* readLines({ above, body }: Table, layout: Layout): Steps<Person
     name = cutTo(heading ?? (written || name), LONGEST_VALUE);
     if (heading) return;
 
-    const person = people.get(fold(name)) ?? { name, lines: [] };
-    people.set(fold(name), person);
+    const person = people.get(nameKey(name)) ?? { name, lines: [] };
+    people.set(nameKey(name), person);
     const last = person.lines.at(-1);
     if (isFault(line)) person.lines.push(withDate(line, row, layout));
     else if (last && !isFault(last) && continues(last, line)) last.breaks.push(...line.breaks);

@@ -48,11 +48,19 @@ describe('what is ambiguous gets a question', () => {
       '04-06 08:00-14:00',
     ],
     ['Date,Note,A,B // 2026-04-06,x,9,17', { columns: { 2: 'start', 3: 'end' } }, '04-06 09:00-17:00'],
+    ['Date,In,Out,Less // 2026-04-06,9:00,17:00,30', { columns: { 3: 'ignored' } }, '04-06 09:00-17:00'],
     ['2026-04-06,9:00,17:00,20', { columns: { 3: 'breakLength' } }, '04-06 09:00-17:00 less 20'],
   ])('%s, answered by %j', (rows, answer, result) => {
     expect(brief(rows)).toBe(`asks ${Object.keys(answer)[0]}`);
     expect(brief(rows, answer)).toBe(result);
   });
+});
+
+test.each([
+  'Week of,Mon,Tue,Wed // 2026-04-06,8,7.5,4',
+  'Name,2026-04-06,2026-04-07 // Ana,9am-5pm,1pm-6pm // Bo,off,9am-5pm',
+])('a grid with a column for each day is not taken for rows of shifts: %s', (rows) => {
+  expect(brief(rows, { startTime: '09:00' })).toBe('asks columns');
 });
 
 describe('what the file settles is not asked', () => {
@@ -184,6 +192,21 @@ describe('pieces and breaks', () => {
       '0.30 beside dotted times is half an hour',
       'Date,In,Out,Break // 2026-04-06,9.00,17.30,0.30',
       '04-06 09:00-17:30 less 30',
+    ],
+    [
+      'a count of breaks is no length',
+      'Date,In,Out,Breaks,Break time // 2026-04-06,9:00,17:00,1,½ h',
+      '04-06 09:00-17:00 less 30',
+    ],
+    [
+      'rest breaks beside meals are paid',
+      'Date,In,Out,Rest breaks,Meal breaks // 2026-04-06,9:00,17:00,10,30',
+      '04-06 09:00-17:00 less 30',
+    ],
+    [
+      'a short rest row is paid',
+      'Date,In,Out,Type // 2026-04-06,9:00,17:00,Work // 2026-04-06,14:00,14:10,Rest',
+      '04-06 09:00-17:00',
     ],
     ['the lunch shift is work', 'Date,In,Out,Role // 2026-04-06,11:00,15:00,Lunch', '04-06 11:00-15:00'],
     ['a break alone is no shift', 'Date,In,Out,Type // 2026-04-06,13:00,13:30,Break', 'row 2 strayBreak'],

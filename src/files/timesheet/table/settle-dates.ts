@@ -19,6 +19,16 @@ function datesOf(line: Line | FaultyLine): WrittenDate[] {
   return dates.filter((date) => date !== undefined);
 }
 
+/** Each row's dates that depend on the order, once for all the rows that share them. */
+function openDatesOf(lines: readonly (Line | FaultyLine)[]): WrittenDate[][] {
+  const rows = new Map<string, WrittenDate[]>();
+  for (const line of lines) {
+    const dates = datesOf(line).filter(({ order }) => !order);
+    if (dates.length > 0) rows.set(dates.map(({ text }) => text).join(), dates);
+  }
+  return [...rows.values()];
+}
+
 /** Whether one row's dates all exist, fall on their weekdays and lie within a day of each other. */
 function fit(dates: readonly WrittenDate[], order: DateOrder): boolean {
   const days = dates.map((date) => {
@@ -52,7 +62,7 @@ export function settleOrder(
   { dateOrder }: Choices,
   today: IsoDate,
 ): { order: DateOrder | null } | Asked {
-  const rows = lines.map((line) => datesOf(line).filter(({ order }) => !order)).filter((dates) => dates.length > 0);
+  const rows = openDatesOf(lines);
   if (rows.length === 0) return { order: null };
   if (dateOrder) return { order: dateOrder };
 
@@ -64,12 +74,12 @@ export function settleOrder(
     );
   const byRows = backedBy(rows);
   const [backed, rival] = byRows.length > 0 ? byRows : backedBy(datesIn(headings).map((date) => [date]));
-  const twoWays = all.filter((date) => dayIn(date, 'monthFirst', A_LEAP_YEAR) !== dayIn(date, 'dayFirst', A_LEAP_YEAR));
-  const text = (twoWays[0] ?? all[0])?.text ?? '';
+  const twoWays = all.find((date) => dayIn(date, 'monthFirst', A_LEAP_YEAR) !== dayIn(date, 'dayFirst', A_LEAP_YEAR));
+  const text = (twoWays ?? all[0])?.text ?? '';
 
   if (mayStartWithYear(all, today))
     return { question: { code: 'dateOrder', options: [...options, 'yearFirst'], text } };
-  if (twoWays.length === 0) return { order: null };
+  if (!twoWays) return { order: null };
   return backed && !rival ? { order: backed } : { question: { code: 'dateOrder', options, text } };
 }
 

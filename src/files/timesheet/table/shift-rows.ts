@@ -104,10 +104,10 @@ export function* readShiftRows(lines: readonly DatedLine[], context: Context): S
     if (isFault(details) || isAsked(details)) return details;
     const origin = isWhole ? details.origin : 'estimated';
     return pieces.map((piece) => ({
+      kind: layout.isOwnExport ? 'work' : kindOf(piece, names, details.note),
       ...details,
       ...piece,
       origin,
-      kind: layout.isOwnExport ? 'work' : kindOf(piece, names, details.note),
     }));
   }
 
