@@ -34,8 +34,8 @@ export interface PickedFile {
 /** All that the app needs from what it runs on. Each entry point builds one. */
 export interface Device {
   openSql: (name: DatabaseName) => Promise<Sql>;
-  /** Keeps a records database that will not open under another name, so that the next one starts empty. */
-  setDatabaseAside: () => Promise<void>;
+  /** Keeps a records database that will not open under another name, and resolves to a way to put it back. */
+  setDatabaseAside: () => Promise<() => Promise<void>>;
   /** Deletes every file that the app keeps but `records`: the copies, databases set aside, and files made for sharing. */
   deleteOtherFiles: () => Promise<void>;
   now: () => Date;

@@ -47,3 +47,5 @@ export function historyOf<Terms extends object>(terms: ObjectSchema<Terms>): Sch
   // yup has no type for an array that is never empty.
   return entries as Schema<History<Terms>>;
 }
+
+export const isSameName = (a: string, b: string): boolean => a.trim().toLowerCase() === b.trim().toLowerCase();

@@ -41,6 +41,12 @@ export function nextRoleColour(roles: readonly Pick<Role, 'colour'>[]): string {
   return unused ?? colours[roles.length % colours.length] ?? ROLE_COLOURS.teal;
 }
 
+export const newRole = (
+  given: Pick<Role, 'id' | 'jobId' | 'name' | 'createdAt'> & Partial<Role>,
+  pay: RolePay,
+  others: readonly Role[] = [],
+): Role => ({ pay: [{ from: null, ...pay }], colour: nextRoleColour(others), archived: false, ...given });
+
 export const roleSchema: ObjectSchema<Role> = object({
   id: field.id,
   jobId: field.id,

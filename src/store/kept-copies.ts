@@ -1,5 +1,6 @@
 import type { Device, Sql } from '../device/device';
 import type { Id, Timestamp } from '../model/fields';
+import { oneAtATime } from './queue';
 
 export interface KeptCopy {
   id: Id;
@@ -7,20 +8,23 @@ export interface KeptCopy {
   shiftCount: number;
 }
 
+const inTurn = oneAtATime();
+
 /** Backups of what each restore replaced. They have a file of their own, so they outlive a damaged database. */
 export function keptCopies(device: Pick<Device, 'openSql'>) {
-  async function withCopies<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
-    const sql = await device.openSql('copies');
-    try {
-      await sql.all('PRAGMA secure_delete = ON');
-      await sql.run(
-        'CREATE TABLE IF NOT EXISTS copies (id TEXT PRIMARY KEY, keptAt TEXT, shiftCount INTEGER, text TEXT)',
-      );
-      return await work(sql);
-    } finally {
-      await sql.close();
-    }
-  }
+  const withCopies = <Result>(work: (sql: Sql) => Promise<Result>) =>
+    inTurn(async () => {
+      const sql = await device.openSql('copies');
+      try {
+        await sql.all('PRAGMA secure_delete = ON');
+        await sql.run(
+          'CREATE TABLE IF NOT EXISTS copies (id TEXT PRIMARY KEY, keptAt TEXT, shiftCount INTEGER, text TEXT)',
+        );
+        return await work(sql);
+      } finally {
+        await sql.close();
+      }
+    });
 
   return {
     /** Newest first. */

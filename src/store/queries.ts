@@ -12,6 +12,12 @@ import type { Stored } from './sqlite-collection';
 
 const LONGEST_PERIOD_DAYS = 31;
 
+interface Narrowing<Name extends Collection> {
+  order?: 'asc' | 'desc';
+  limit?: number;
+  where?: Partial<RecordOf<Name>>;
+}
+
 /** Live queries. Each emits when subscribed to, and again whenever its answer changes. */
 export function queriesOn(database: Database) {
   // An unchanged record stays the same object, so that screens can skip drawing it again.
@@ -32,12 +38,11 @@ export function queriesOn(database: Database) {
   function within<Name extends DatedCollection>(
     name: Name,
     range: DateRange,
-    order: 'asc' | 'desc' = 'asc',
-    limit?: number,
+    { order = 'asc', limit, where }: Narrowing<Name> = {},
   ) {
     const field = DATE_FIELDS[name];
     // A tilde sorts after any time that follows a date.
-    const selector = { [field]: { $gte: range.from, $lte: `${range.to}~` } };
+    const selector = { ...where, [field]: { $gte: range.from, $lte: `${range.to}~` } };
     return watch(name, { selector, sort: [{ [field]: order }, { id: order }], ...(limit && { limit }) });
   }
 
@@ -55,8 +60,8 @@ export function queriesOn(database: Database) {
   }
 
   const ends = (order: 'asc' | 'desc') => [
-    within('shifts', ALL_DATES, order, 1).pipe(map((found) => found.map(({ start }) => punchDate(start)))),
-    within('otherPay', ALL_DATES, order, 1).pipe(map((found) => found.map(({ date }) => date))),
+    within('shifts', ALL_DATES, { order, limit: 1 }).pipe(map((found) => found.map(({ start }) => punchDate(start)))),
+    within('otherPay', ALL_DATES, { order, limit: 1 }).pipe(map((found) => found.map(({ date }) => date))),
   ];
 
   return {
@@ -64,9 +69,9 @@ export function queriesOn(database: Database) {
     entries,
     all: <Name extends Collection>(name: Name) => watch(name),
 
-    /** Whether any record has these values. It may read the whole collection, so it is for rare actions. */
-    has: <Name extends Collection>(name: Name, values: Partial<RecordOf<Name>>): Promise<boolean> =>
-      firstValueFrom(watch(name, { selector: values, limit: 1 }).pipe(map((found) => found.length > 0))),
+    /** Any one record with these values. Unless one is its id this may read them all, so it is for rare actions. */
+    find: <Name extends Collection>(name: Name, values: Partial<RecordOf<Name>>) =>
+      firstValueFrom(watch(name, { selector: values, limit: 1 }).pipe(map((found) => found.at(0)))),
 
     /** The comparisons whose periods share a day with the range. */
     comparisonsTouching: (range: DateRange): Observable<Comparison[]> =>

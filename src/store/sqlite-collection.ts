@@ -13,7 +13,7 @@ import {
 import { Subject } from 'rxjs';
 import type { Collection } from '../model/records';
 import { isReadable, rowFor, sortFieldOf, type Row } from './row';
-import { deleteRows, putRows, ROWS_AT_ONCE, type Table, type Write } from './table';
+import { deleteRows, putRows, type Table, type Write } from './table';
 
 export interface Stored {
   id: string;
@@ -76,7 +76,7 @@ export function sqliteCollection(
     const matches = getQueryMatcher(schema, wanted);
     const found: Document[] = [];
     const range = { from: boundIn(plan.startKeys), to: boundIn(plan.endKeys) };
-    const paging = { descending: direction === 'desc', pageSize: Math.min(enough, ROWS_AT_ONCE) };
+    const paging = { descending: direction === 'desc', firstPage: enough };
     await table.scan(collection, { ...range, ...paging }, (page) => {
       found.push(...documentsIn(page).filter(matches));
       return found.length < enough;

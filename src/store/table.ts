@@ -50,7 +50,8 @@ interface Scan {
   from?: string;
   to?: string;
   descending?: boolean;
-  pageSize?: number;
+  /** Later pages grow, so a search for a few rows reads few unless it must. */
+  firstPage?: number;
 }
 
 /** The database's one table. Its work runs in a single queue, so no read ever sees half of a transaction. */
@@ -90,13 +91,14 @@ export class Table {
 
   /** Hands over rows in order, a page at a time, for as long as `take` asks for more. */
   scan(collection: Collection, scan: Scan, take: (page: Row[]) => boolean): Promise<void> {
-    const { from = '', to = '\uffff', descending = false, pageSize = ROWS_AT_ONCE } = scan;
+    const { from = '', to = '\uffff', descending = false, firstPage = ROWS_AT_ONCE } = scan;
     const query = descending
       ? 'WHERE collection = ? AND (sortKey, id) < (?, ?) AND sortKey >= ? ORDER BY sortKey DESC, id DESC LIMIT ?'
       : 'WHERE collection = ? AND (sortKey, id) > (?, ?) AND sortKey <= ? ORDER BY sortKey, id LIMIT ?';
     return this.inTurn(async (sql) => {
       let past = descending ? { sortKey: to, id: '\uffff' } : { sortKey: from, id: '' };
-      for (;;) {
+      for (let size = firstPage; ; size *= 4) {
+        const pageSize = Math.min(size, ROWS_AT_ONCE);
         const values = [collection, past.sortKey, past.id, descending ? from : to, pageSize];
         const page = await sql.all<Row>(`SELECT * FROM records ${query}`, values);
         const last = page[pageSize - 1];
