@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { space, TARGET, useColours } from './theme';
 
 export interface FrameProps {
   title: string;
+  titleRef?: Ref<View>;
   /** The way back. A screen without one is a tab, with a large title and the tab bar below it. */
   back?: ReactNode;
   actions?: ReactNode;
@@ -21,14 +22,14 @@ export interface FrameProps {
 }
 
 /** A screen's title, its scrolling content and its footer, clear of the phone's bars and of the keyboard. */
-export function Frame({ title, back, actions, message, footer, fixed, children }: FrameProps) {
+export function Frame({ title, titleRef, back, actions, message, footer, fixed, children }: FrameProps) {
   const { ground, card, rule } = useColours();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottom = back ? insets.bottom : 0;
   return (
     <View role="main" style={[styles.fill, { backgroundColor: ground, paddingTop: insets.top }]}>
-      <View style={styles.head}>
+      <View ref={titleRef} tabIndex={-1} style={styles.head}>
         {back}
         <Inline spread style={styles.fill}>
           <Text kind={back ? 'heading' : 'title'} role="heading" style={!back && styles.tabTitle}>
@@ -69,7 +70,14 @@ export function Frame({ title, back, actions, message, footer, fixed, children }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  head: { flexDirection: 'row', alignItems: 'center', minHeight: 60, padding: space.xs },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    padding: space.xs,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   tabTitle: { marginLeft: space.m },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
   content: { gap: space.l, paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.xl },

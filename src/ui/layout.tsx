@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './text';
 import { RADIUS, space, useColours } from './theme';
 
@@ -16,7 +16,7 @@ export const Inline = ({ gap = 's', spread, top, style, ...props }: Gapped & { s
 
 /** Takes the width that is left in a row, and moves to the next line when that is less than `atLeast`. */
 export const Fill = ({ atLeast = 0, style, ...props }: ViewProps & { atLeast?: number }) => (
-  <View style={[{ flexGrow: atLeast || 1, flexShrink: 1, flexBasis: atLeast }, style]} {...props} />
+  <View style={[styles.fill, { flexBasis: atLeast * PixelRatio.getFontScale() }, style]} {...props} />
 );
 
 export function Card({ style, ...props }: Gapped) {
@@ -50,6 +50,7 @@ export const Section = ({ title, children }: { title: string; children: ReactNod
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
+  fill: { flexGrow: 1, flexShrink: 1 },
   spread: { justifyContent: 'space-between' },
   top: { alignItems: 'flex-start' },
   card: { borderRadius: RADIUS, borderWidth: 1, overflow: 'hidden' },

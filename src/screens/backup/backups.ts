@@ -1,0 +1,63 @@
+import type { Device } from '../../device/device';
+import { readBackup } from '../../files/backup/read-backup';
+import { writeBackup } from '../../files/backup/write-backup';
+import type { Archive } from '../../model/records';
+import { DEFAULT_SETTINGS } from '../../model/settings';
+import { partOf, type OnProgress } from '../../model/steps';
+import { dateAt } from '../../model/zone';
+import { keptCopies } from '../../store/kept-copies';
+import { openStore, type Store } from '../../store/store';
+import { runSteps } from '../data/run-steps';
+
+/** Shares a backup of everything, and notes that one was made. */
+export async function backUp(device: Device, store: Store, onProgress?: OnProgress): Promise<void> {
+  const now = device.now();
+  const { records, unreadable } = await store.readArchive(partOf(onProgress, 0, 0.5));
+  const settings = [
+    { ...(records.settings[0] ?? DEFAULT_SETTINGS), lastBackupAt: now.toISOString(), unbackedSince: null },
+  ];
+  const text = await runSteps(
+    writeBackup({ records: { ...records, settings }, unreadable }, now.toISOString()),
+    partOf(onProgress, 0.5, 1),
+  );
+  await device.shareFile({
+    name: `shift-pay-backup_${dateAt(now, device.locale().zone)}.json`,
+    mimeType: 'application/json',
+    text,
+  });
+  // The backup is made even if a full disk keeps it from being noted.
+  await Promise.allSettled([store.apply({ put: { settings } })]);
+}
+
+export const checkBackup = (text: string, onProgress?: OnProgress) => runSteps(readBackup(text), onProgress);
+
+/** Puts an archive in place of the `current` one, which is kept first. */
+export async function restore(
+  device: Device,
+  store: Store,
+  current: Archive,
+  archive: Archive,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const copies = keptCopies(device);
+  const copy = { id: device.newId(), keptAt: device.now().toISOString(), shiftCount: current.records.shifts.length };
+  await copies.keep(copy, await runSteps(writeBackup(current, copy.keptAt), partOf(onProgress, 0, 0.3)));
+  try {
+    await store.replaceArchive(archive, partOf(onProgress, 0.3, 1));
+  } catch (error) {
+    await Promise.allSettled([copies.remove(copy.id)]);
+    throw error;
+  }
+}
+
+/** Puts an archive in place of a database that cannot be read, which is set aside. No store may have it open. */
+export async function restoreOverDamaged(device: Device, archive: Archive, onProgress?: OnProgress): Promise<void> {
+  const putBack = await device.setDatabaseAside();
+  try {
+    const store = await openStore(device);
+    await store.replaceArchive(archive, onProgress).finally(store.close);
+  } catch (error) {
+    await putBack();
+    throw error;
+  }
+}

@@ -1,0 +1,43 @@
+import { MAX_BACKUP_BYTES, MAX_SHIFTS, type Changes } from '../../model/records';
+import type { Settings } from '../../model/settings';
+import type { OnProgress } from '../../model/steps';
+import { StoreFullError } from '../../store/faults';
+import { useSetup, useStore, useWords } from '../app/session';
+import { useShowToast } from '../parts/toast';
+import { Cancelled } from './use-work';
+
+export interface SaveOptions {
+  /** Said afterwards, with an Undo. */
+  done?: string;
+  onProgress?: OnProgress;
+}
+
+/** Saves changes, and resolves to whether they were committed. If not, the user has been told. */
+export function useSave(): (changes: Changes, options?: SaveOptions) => Promise<boolean> {
+  const store = useStore();
+  const { t, count } = useWords();
+  const showToast = useShowToast();
+
+  return async function save(changes, { done, onProgress } = {}): Promise<boolean> {
+    try {
+      const undo = await store.apply(changes, onProgress);
+      // An older Undo goes too, since it could now overwrite this.
+      showToast(done ? { text: done, undo: () => save(undo) } : undefined);
+      return true;
+    } catch (error) {
+      if (error instanceof Cancelled) throw error;
+      const limits = { shifts: count(MAX_SHIFTS), megabytes: MAX_BACKUP_BYTES / 1e6 };
+      showToast({
+        text: error instanceof StoreFullError ? t('fault.full', limits) : t('fault.notSaved'),
+        failed: true,
+      });
+      return false;
+    }
+  };
+}
+
+export function useSaveSettings(): (change: Partial<Settings>) => Promise<boolean> {
+  const { settings } = useSetup();
+  const save = useSave();
+  return (change) => save({ put: { settings: [{ ...settings, ...change }] } });
+}

@@ -1,0 +1,59 @@
+import { combineLatest, firstValueFrom, type Observable } from 'rxjs';
+import { ledgerOf, ledgerRanges } from '../../audit/ledger';
+import { auditOf, DAYS_AROUND, payrollPeriod, type Evidence } from '../../audit/payroll-period';
+import { ALL_DATES, isWithin, type DateRange } from '../../model/calendar';
+import type { Job } from '../../model/job';
+import { chunksOf } from '../../model/lists';
+import { asShown } from '../../model/money';
+import { punchDate } from '../../model/punch';
+import { sharedBy, spanning, widened } from '../../model/range';
+import { logOf, ofJob, type Setup } from '../../model/setup';
+import type { OnProgress } from '../../model/steps';
+import { datesNeeded } from '../../pay/dates-needed';
+import type { Store } from '../../store/store';
+import { watchEntries, type Books } from '../data/load';
+
+const PERIODS_AT_ONCE = 13;
+const LONGEST_PERIOD_DAYS = 31;
+
+export const watchEvidence = (store: Store, jobs: readonly Job[], range: DateRange): Observable<Evidence> =>
+  combineLatest({
+    entries: watchEntries(store, jobs, widened(range, DAYS_AROUND)),
+    timecards: store.within('timecards', widened(range, LONGEST_PERIOD_DAYS)),
+    clocks: store.all('clocks'),
+  });
+
+/** The part of some evidence that one period needs, since an audit reprices it many times. */
+function narrowed(evidence: Evidence, period: DateRange, setup: Setup): Evidence {
+  const { shifts, otherPay } = evidence.entries;
+  const needed = datesNeeded(logOf(setup.job, setup, evidence.entries), widened(period, DAYS_AROUND));
+  return {
+    ...evidence,
+    entries: {
+      shifts: shifts.filter(({ start }) => isWithin(punchDate(start), needed)),
+      otherPay: otherPay.filter(({ date }) => isWithin(date, needed)),
+    },
+  };
+}
+
+/** The current job's periods with pay in a range, and every checked one, since back pay can settle any of them. */
+export async function loadLedger({ store, setup }: Books, range: DateRange, country: string, onProgress?: OnProgress) {
+  const { job } = setup;
+  const [extent, comparisons] = await firstValueFrom(
+    combineLatest([store.extent(), store.within('comparisons', ALL_DATES)]),
+  );
+  const ranges = ledgerRanges(job, extent ? sharedBy(range, widened(extent, 2)) : undefined, ofJob(comparisons, job));
+  const periods = [];
+  for (const chunk of chunksOf(ranges, PERIODS_AT_ONCE)) {
+    const evidence = await firstValueFrom(
+      watchEvidence(store, setup.jobs, chunk.map(({ period }) => period).reduce(spanning)),
+    );
+    for (const { period, comparison } of chunk) {
+      const payroll = payrollPeriod(period, setup, narrowed(evidence, period, setup));
+      const checked = comparison && { comparison, audit: auditOf(payroll, comparison, setup, country) };
+      periods.push({ period, payroll, checked, earned: asShown(payroll.totals.gross, job.currency) });
+    }
+    onProgress?.(periods.length / ranges.length);
+  }
+  return ledgerOf(periods.filter(({ payroll, checked }) => checked ?? payroll.lines.length > 0));
+}

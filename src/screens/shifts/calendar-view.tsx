@@ -1,0 +1,66 @@
+import { useMemo, useState } from 'react';
+import { isWithin, monthOf, type IsoDate } from '../../model/calendar';
+import { addUp, groupBy } from '../../model/lists';
+import { activeRoles, roleOf } from '../../model/setup';
+import { Button } from '../../ui/button';
+import { Small } from '../../ui/text';
+import { roleName } from '../../words/names';
+import { useRoutes } from '../app/routes';
+import { useSetup, useWords } from '../app/session';
+import { useEntries } from '../data/use-live';
+import { MonthCalendar } from '../parts/month-calendar';
+import { EntryList } from './entry-list';
+import { entryItems, shiftsAmong } from './items';
+
+const distinct = <Item,>(items: Item[]): Item[] => [...new Set(items)];
+
+export function CalendarView({ start }: { start: IsoDate }) {
+  const words = useWords();
+  const { t } = words;
+  const setup = useSetup();
+  const routes = useRoutes();
+  const [day, setDay] = useState(start);
+  const [month, setMonth] = useState(monthOf(start));
+  const loaded = useEntries(month);
+  const byDate = useMemo(
+    () => groupBy(loaded ? entryItems(setup, loaded.entries, loaded.range, 'date') : [], ({ date }) => date),
+    [setup, loaded],
+  );
+  const items = useMemo(() => byDate.get(day) ?? [], [byDate, day]);
+  if (!loaded) return null;
+
+  function marksOn(date: IsoDate) {
+    const shifts = shiftsAmong(byDate.get(date) ?? []);
+    if (shifts.length === 0) return { swatches: [] };
+    const minutes = addUp(shifts, ({ time }) => time.netMinutes);
+    const flags = distinct(shifts.flatMap((priced) => priced.flags));
+    const roles = distinct(shifts.map(({ shift }) => roleName(setup, shift, words)));
+    return {
+      label: [
+        words.longDate(date),
+        words.hours(minutes),
+        ...roles,
+        ...flags.map((flag) => t(`shifts.flag.${flag}`)),
+      ].join(', '),
+      caption: words.shortHours(minutes),
+      swatches: distinct(shifts.flatMap(({ shift }) => roleOf(setup, shift)?.colour ?? [])),
+      flagged: flags.length > 0,
+    };
+  }
+
+  return (
+    <EntryList items={items}>
+      <MonthCalendar month={loaded.range} onMonth={setMonth} selected={[day]} onPick={setDay} marksOn={marksOn} />
+      {isWithin(day, loaded.range) ? (
+        <Button
+          icon="add"
+          label={t('calendar.addOn', { day: words.day(day) })}
+          disabled={activeRoles(setup).length === 0}
+          onPress={() => routes.navigate('ShiftEditor', { date: day })}
+        />
+      ) : (
+        <Small align="center">{t('calendar.tapADay')}</Small>
+      )}
+    </EntryList>
+  );
+}
