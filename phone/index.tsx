@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { Share } from 'react-native';
+import type { Device } from '../src/device/device';
+import { App } from '../src/screens/app/app';
+import { deleteOtherFiles, pickFile, setDatabaseAside, shareFile, sharePdf } from './files';
+import { readLocale } from './locale';
+import { openSqlite } from './sqlite';
+
+const phone: Device = {
+  openSql: (name) => openSqlite(`${name}.db`),
+  setDatabaseAside,
+  deleteOtherFiles,
+  now: () => new Date(),
+  newId: randomUUID,
+  locale: readLocale,
+  shareFile,
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  sharePdf,
+  pickFile,
+};
+
+registerRootComponent(() => <App device={phone} />);

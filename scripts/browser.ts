@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'America/New_York' };
+
+export function chromiumPath(): string {
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const found =
+    process.env.CHROMIUM ?? NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+  if (!found) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM to its program file.');
+  return found;
+}
