@@ -8,6 +8,7 @@ import type { DecimalMark } from './read-number';
 export type Formats = ReturnType<typeof formatsFor>;
 
 const MINUS = '−';
+const NO_BREAK_SPACE = '\u00A0';
 const A_SUNDAY = '2023-12-31';
 
 /** Making an `Intl` formatter is slow on a phone, and so is each use of one. */
@@ -73,7 +74,7 @@ function numberFormats(tag: string) {
   };
 }
 
-function dateFormats(tag: string, uses24HourClock: boolean) {
+function dateFormats(tag: string) {
   function ofDate(options: Intl.DateTimeFormatOptions) {
     let formatter: Intl.DateTimeFormat | undefined;
     const ofDay = remembering((day: number) => {
@@ -112,11 +113,19 @@ function dateFormats(tag: string, uses24HourClock: boolean) {
     /** `Jan 4 – Jan 10, 2027` */
     range: ({ from, to }: DateRange) =>
       `${(from.slice(0, 4) === to.slice(0, 4) ? monthDay : date)(from)} – ${date(to)}`,
-    /** `17:30` or `5:30 PM` */
-    time: uses24HourClock
-      ? (time: ClockTime) => time
-      : (time: ClockTime) =>
-          `${Math.floor(minutesOf(time) / 60) % 12 || 12}${time.slice(2)}\u00A0${time < '12' ? 'AM' : 'PM'}`,
+  };
+}
+
+/** Only the region's spelling of AM and PM comes from `Intl`, so that a time can always be typed back. */
+function twelveHourClock(tag: string) {
+  const halfOfDay = remembering((half: 'AM' | 'PM') => {
+    const clock = new Intl.DateTimeFormat(tag, { hour: 'numeric', hour12: true, timeZone: 'UTC' });
+    const sample = clock.format(Date.UTC(2027, 0, 4, half === 'AM' ? 9 : 21));
+    return /[ap]\.?\s?m\.?/i.exec(sample)?.[0].replace(/\s/, NO_BREAK_SPACE) ?? half;
+  });
+  return (time: ClockTime): string => {
+    const hour = Math.floor(minutesOf(time) / 60);
+    return `${hour % 12 || 12}${time.slice(2)}${NO_BREAK_SPACE}${halfOfDay(hour < 12 ? 'AM' : 'PM')}`;
   };
 }
 
@@ -132,6 +141,8 @@ function duration(exactMinutes: number): string {
 /** How a region writes numbers, amounts, dates and times. */
 export const formatsFor = (tag: string, uses24HourClock: boolean) => ({
   ...numberFormats(tag),
-  ...dateFormats(tag, uses24HourClock),
+  ...dateFormats(tag),
+  /** `17:30`, `5:30 PM` or `5:30 p. m.` */
+  time: uses24HourClock ? (time: ClockTime) => time : twelveHourClock(tag),
   duration,
 });

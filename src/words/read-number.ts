@@ -36,7 +36,7 @@ export function readDecimal(typed: string, decimalMark: DecimalMark = '.'): Deci
 
 /** Also reads a deduction as stubs print it: `-12.50`, `12.50-` or `(12.50)`. */
 export function readSignedDecimal(typed: string, decimalMark?: DecimalMark): Decimal | undefined {
-  const negative = /^[-−](.*)$|^(.*)[-−]$|^\((.*)\)$/.exec(typed.trim());
+  const negative = /^[-−](.*)$|^(.*)[-−]$|^\((.*)\)$/.exec(withoutCurrency(typed.trim()));
   const size = readDecimal(negative ? negative.slice(1).join('') : typed, decimalMark);
   return size && negative ? `-${size}` : size;
 }
