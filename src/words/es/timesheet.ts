@@ -62,7 +62,7 @@ export const timesheet: Translated<typeof english> = {
     skippedTime: 'El reloj se adelantó y se saltó esta hora. Corrígela o registra este turno a mano.',
     repeatedTime: 'El reloj se atrasó, así que esta hora ocurrió dos veces. Registra este turno a mano y elige cuál.',
     zeroLength: 'Empieza y termina en el mismo minuto.',
-    endBeforeStart: 'Termina antes de empezar. Revisa las dos fechas.',
+    endBeforeStart: 'Sus horas no van en orden. Revisa cada fecha y hora.',
     overADay: 'Dura más de 24 horas. Revisa si faltó marcar una salida.',
     breakMisfit: 'Sus descansos no coinciden, se cruzan, quedan fuera del turno o lo ocupan todo. Corrígelos.',
     strayBreak: 'Es un descanso sin turno.',
