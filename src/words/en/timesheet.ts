@@ -58,7 +58,7 @@ export const timesheet = {
     skippedTime: 'The clocks went forward past this time. Correct it, or log this shift yourself.',
     repeatedTime: 'The clocks went back, so this time came twice. Log this shift yourself and choose which.',
     zeroLength: 'It starts and ends in the same minute.',
-    endBeforeStart: 'It ends before it starts. Check both dates.',
+    endBeforeStart: 'Its times are out of order. Check each date and time.',
     overADay: 'Longer than 24 hours. Check for a missed clock-out.',
     breakMisfit: 'Its breaks disagree, overlap, fall outside the shift or fill all of it. Correct the breaks.',
     strayBreak: 'A break with no shift around it.',

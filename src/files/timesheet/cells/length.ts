@@ -1,6 +1,6 @@
 import { fold, LONGEST_VALUE } from './text';
 
-export const MINUTES_IN = { hours: 60, minutes: 1, seconds: 1 / 60 } as const;
+const MINUTES_IN = { hours: 60, minutes: 1, seconds: 1 / 60 } as const;
 export type Unit = keyof typeof MINUTES_IN;
 
 /** A length of time. A plain number has no unit. */
@@ -21,7 +21,7 @@ const numberOf = (digits = ''): number => Number(digits.replace(',', '.'));
 
 /** Reads `30`, `7,5`, `0:30`, `3:0:0`, `0,5h`, `7½`, `30 min` or `7h 30m`. Seconds are dropped. */
 export function readLength(cell: string): Length | undefined {
-  if (cell.length > LONGEST_VALUE || !/\d/.test(cell)) return undefined;
+  if (cell.length > LONGEST_VALUE || !/[\d¼-¾]/.test(cell)) return undefined;
   const text = fold(cell)
     .replace(/^\+/, '')
     .replace(FRACTION, (_, over: string, under: string) => String(Number(over) / Number(under)).slice(1));

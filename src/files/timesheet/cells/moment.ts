@@ -23,6 +23,8 @@ export interface Moment {
 
 export type TimedMoment = Moment & { time: WrittenTime };
 
+export const HALF_DAY = MINUTES_PER_DAY / 2;
+
 /** In hours. */
 const ZONE_OFFSETS: Partial<Record<string, number>> = {
   ...{ z: 0, utc: 0, gmt: 0, bst: 1, cet: 1, cest: 2, ast: -4, adt: -3, est: -5, edt: -4, cst: -6, cdt: -5 },

@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY, modulo } from '../../../model/calendar';
-import type { TimedMoment, WrittenTime } from '../cells/moment';
+import { HALF_DAY, type TimedMoment, type WrittenTime } from '../cells/moment';
 import { excerptOf } from '../cells/text';
 import type { Asked, Fault } from '../entry';
 import { ANSWERS } from '../reading';
@@ -7,7 +7,6 @@ import type { Context } from './habits';
 import { valuesIn } from './layout';
 import type { Line } from './read-line';
 
-const HALF_DAY = MINUTES_PER_DAY / 2;
 const EARLIEST_START = { daytime: 5 * 60, evening: HALF_DAY };
 /** Past this, "9:00 to 5:30" is likelier a slip than a shift. */
 const LONGEST_LIKELY = 16 * 60;

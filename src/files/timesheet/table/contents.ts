@@ -6,7 +6,8 @@ import { fold, valueOf } from '../cells/text';
 import { LONGEST_GAP } from '../entry';
 import type { Table } from './find-table';
 
-const SAMPLES = 60;
+/** How many cells of a column a guess rests on. */
+export const SAMPLES = 60;
 
 /** A column's header, and what its first cells hold. */
 export interface Contents {

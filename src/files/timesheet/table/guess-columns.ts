@@ -1,7 +1,10 @@
+import { modulo } from '../../../model/calendar';
+import { chunksOf } from '../../../model/lists';
 import { readDecimal } from '../../../words/read-number';
 import { hasYear } from '../cells/date';
 import { BREAK_WORDS } from '../cells/labels';
 import { readLength } from '../cells/length';
+import { HALF_DAY, readMoment } from '../cells/moment';
 import type { Meaning } from '../reading';
 import type { Row } from '../source';
 import { confirmed } from './confirm-column';
@@ -14,7 +17,6 @@ type Guess = Contents & Hint;
 /** Meanings for which a second column would only repeat the first. */
 const SINGLE: readonly Meaning[] = ['date', 'endDate', 'role', 'job', 'rate'];
 const RANKED: readonly Meaning[] = [...SINGLE, 'times', 'hours', 'breakLength', 'person'];
-const ROWS_COMPARED = 60;
 const WHICH_BREAK = new RegExp(
   String.raw`${BREAK_WORDS}|\b(?:\d|[ap]m|morning|afternoon|first|second|third|other)\b`,
   'g',
@@ -38,7 +40,7 @@ function identityOf({ header, meaning, rank }: Guess, index: number): string | n
 
 /** Beside a break's length, a column of the same name may only count the breaks or say that one was taken. */
 function breakCounts(breaks: Guess[]): Guess[] {
-  const isCount = ({ samples }: Guess) => samples.every((cell) => /^(?:[0-4]|\D+)$/.test(cell));
+  const isCount = ({ samples }: Guess) => samples.every((cell) => /^(?:[0-4]|[a-zí]+)$/i.test(cell));
   const measured = breaks.filter((guess) => !isCount(guess)).map(identityOf);
   return breaks.filter((guess, index) => isCount(guess) && measured.includes(identityOf(guess, index)));
 }
@@ -63,17 +65,26 @@ function lesserPunches(guesses: Guess[]): (Guess | undefined)[] {
   return [...times, ...pairs.filter((pair) => topRank(pair) < top).flat()];
 }
 
-/** Whether "Break In" or "Break Out" starts the break depends on the clock, but the start always comes first. */
-function pairBreakPunches(guesses: Guess[]): void {
+/** Whether "Break In" or "Break Out" starts the break depends on the clock, so the times under them decide. */
+function pairBreakPunches(guesses: Guess[], body: readonly Row[]): void {
   if (withMeaning(guesses, 'breakEnd').length > 0) return;
-  for (const [index, guess] of withMeaning(guesses, 'breakStart').entries())
-    if (index % 2 === 1) guess.meaning = 'breakEnd';
+  for (const [left, right] of chunksOf(withMeaning(guesses, 'breakStart'), 2)) {
+    if (!left || !right) continue;
+    const timeUnder = (guess: Guess, { cells }: Row) =>
+      readMoment(cells[guesses.indexOf(guess)] ?? '')?.time?.minutes ?? NaN;
+    const lengths = body
+      .slice(0, contents.SAMPLES)
+      .map((row) => modulo(timeUnder(right, row) - timeUnder(left, row), HALF_DAY))
+      .filter((minutes) => minutes > 0);
+    const isBackwards = lengths.length > 0 && lengths.every((minutes) => minutes > HALF_DAY / 2);
+    (isBackwards ? left : right).meaning = 'breakEnd';
+  }
 }
 
 /** A plain "Rate" that rises with the hours is the row's amount. */
 function isAmount(rateAt: number, hoursAt: number, body: readonly Row[]): boolean {
   const pairs = body
-    .slice(0, ROWS_COMPARED)
+    .slice(0, contents.SAMPLES)
     .map(({ cells }) => ({
       rate: Number(readDecimal(cells[rateAt] ?? '')),
       hours: readLength(cells[hoursAt] ?? '')?.amount ?? 0,
@@ -123,7 +134,7 @@ export function guessColumns(columns: Contents[], body: readonly Row[]): Meaning
   ignore(breakCounts(withMeaning(guesses, 'breakLength')));
   for (const meaning of RANKED) keepBest(withMeaning(guesses, meaning));
   ignore(lesserPunches(guesses));
-  pairBreakPunches(guesses);
+  pairBreakPunches(guesses, body);
   findDates(guesses);
   // Beside a "Role", a "Job" is the employer.
   if (job?.meaning === 'ignored' && withMeaning(guesses, 'job').length === 0) job.meaning = 'job';

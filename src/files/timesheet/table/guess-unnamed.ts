@@ -8,11 +8,9 @@ import type { Row } from '../source';
 import * as contents from './contents';
 import type { Contents } from './contents';
 
-const ROWS_COMPARED = 60;
-
 /** Whether the column follows the time from each row's first punch to its last, less a break. */
 function looksLikeHours(index: number, punchesAt: number[], body: readonly Row[]): boolean {
-  const fits = body.slice(0, ROWS_COMPARED).flatMap(({ cells }) => {
+  const fits = body.slice(0, contents.SAMPLES).flatMap(({ cells }) => {
     const length = readLength(cells[index] ?? '');
     const times = punchesAt.flatMap((at) => readRanges(cells[at] ?? '') ?? readMoment(cells[at] ?? '') ?? []);
     const [first, last] = [times[0]?.time, times.at(-1)?.time];
@@ -31,7 +29,7 @@ function isNested({ cells }: Row, punchesAt: number[]): boolean {
   return modulo(third - first, MINUTES_PER_DAY) < modulo(second - first, MINUTES_PER_DAY);
 }
 
-/** With no header, goes by what each column holds and by the usual order: who, when, breaks, hours, role, rate, note. */
+/** With no header, goes by what each column holds and by the usual order: who, when, role, note. */
 export function guessUnnamed(columns: Contents[], body: readonly Row[]): Meaning[] {
   const meanings = columns.map((): Meaning => 'ignored');
   const free = (fits: (column: Contents, index: number) => boolean): number[] =>
@@ -55,7 +53,7 @@ export function guessUnnamed(columns: Contents[], body: readonly Row[]): Meaning
     give(punchesAt.length === 1 ? 'times' : place % 2 === 0 ? 'start' : 'end', index),
   );
   const [, , breakStart, breakEnd] = punchesAt;
-  if (punchesAt.length === 4 && body.slice(0, ROWS_COMPARED).some((row) => isNested(row, punchesAt))) {
+  if (punchesAt.length === 4 && body.slice(0, contents.SAMPLES).some((row) => isNested(row, punchesAt))) {
     give('breakStart', breakStart);
     give('breakEnd', breakEnd);
   }

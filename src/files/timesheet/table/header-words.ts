@@ -31,10 +31,12 @@ const anyOf = (words: string): RegExp => new RegExp(`\\b(?:${words})\\b`);
 const named = (words: string): RegExp => new RegExp(`^(?:nombre (?:del? )?)?(?:${words})(?: name| s)?(?: \\d)?$`);
 
 const START = anyOf(
-  'in|start|starts|started|starting|begin|began|from|arrival|arrived|login|on|entrada|inicio|desde|ingreso|llegada|comienzo|entro|^de$',
+  'in|start|starts|started|starting|begin|began|from|arrival|arrived|login|on|' +
+    'entrada|inicio|desde|ingreso|llegada|comienzo|entro|^de$',
 );
 const END = anyOf(
-  'out|end|ends|ended|ending|stop|stopped|finish|finished|to|until|departure|left|logout|off|salida|fin|final|hasta|termino|egreso|salio|finalizacion|^a$',
+  'out|end|ends|ended|ending|stop|stopped|finish|finished|to|until|departure|left|logout|off|' +
+    'salida|fin|final|hasta|termino|egreso|salio|finalizacion|^a$',
 );
 const RETURN = anyOf('back|return|regreso|vuelta|retorno');
 const BREAK = anyOf(BREAK_WORDS);
@@ -47,7 +49,10 @@ const PUNCHED = anyOf('in|out|clock|clocked|punch|timesheet|entrada|salida');
 const ACTUAL = anyOf('actual|real|reales');
 const DERIVED = anyOf('rounded|adjusted|edited|approved|utc|gmt|redondead[oa]');
 const NOT_ABOUT_THE_SHIFT = anyOf(
-  'id|ids|number|count|(?:approved|edited) (?:at|on|by|date)|date approved|approval|modified|created|updated|submitted|exported|printed|pay period|payroll|pay date|week|weekly|semana|hire|birth|vs|variance|difference|diff|diferencia|late|early|adjustment|tips|propinas|penalty|premium|violation|cumulative|cum|balance|pto|sick|vacation|holiday|leave|^period|^periodo|paid time off|time off hours',
+  'id|ids|number|count|(?:approved|edited) (?:at|on|by|date)|date approved|approval|' +
+    'modified|created|updated|submitted|exported|printed|pay period|' +
+    'payroll|pay date|week|weekly|semana|hire|birth|vs|variance|difference|diff|diferencia|late|early|adjustment|tips|propinas|' +
+    'penalty|premium|violation|cumulative|cum|balance|pto|sick|vacation|holiday|leave|^period|^periodo|paid time off|time off hours',
 );
 const ABOUT_A_PUNCH = anyOf('type|tipo|location|address|gps|ip|device|source|method|photo|exc|exception|status');
 

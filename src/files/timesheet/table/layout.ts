@@ -1,7 +1,7 @@
 import { groupBy } from '../../../model/lists';
 import { saysUnpaid } from '../cells/labels';
 import type { Unit } from '../cells/length';
-import { isDayFraction, readMoment, readRanges } from '../cells/moment';
+import { hasTime, isDayFraction, readMoment, readRanges } from '../cells/moment';
 import { cutTo, LONGEST_VALUE, valueOf } from '../cells/text';
 import type { Choices, Column, Meaning } from '../reading';
 import type { Row } from '../source';
@@ -46,7 +46,10 @@ function spellingOf(samples: string[]): Layout['timeSpelling'] {
   return samples.some((cell) => /^\d\d?\.[0-5]\d$/.test(cell)) ? 'dotted' : 'usual';
 }
 
-const startsWithADate = (cell: string): boolean => (readRanges(cell)?.[0] ?? readMoment(cell))?.date !== undefined;
+function startsWithADate(cell: string): boolean {
+  const start = readRanges(cell)?.[0] ?? readMoment(cell);
+  return hasTime(start) && start.date !== undefined;
+}
 
 /** Under a header that means nothing here, a column of half hours may well be breaks. */
 const isUnknownBreak = (column: Contents): boolean => !hintOf(column.header) && holdsBreaks(column);

@@ -4,7 +4,7 @@ import { instantOf, type Punch } from '../../../model/punch';
 import { elapsedMinutes, isOverADay, sharedMinutes, type Span } from '../../../model/shift';
 import { punchAt } from '../../../model/zone';
 import { minutesIn } from '../cells/length';
-import type { TimedMoment } from '../cells/moment';
+import { HALF_DAY, type TimedMoment } from '../cells/moment';
 import { agrees, isAsked, isFault, LONGEST_GAP, type Asked, type Entry, type Fault } from '../entry';
 import { settleAmPm } from './am-or-pm';
 import { untimedMinutes } from './break-minutes';
@@ -61,6 +61,8 @@ function withBreaks(
   if (start === end) return { reason: 'zeroLength' };
 
   const gaps = spans.filter((span, place) => place % 2 === 1 && span.start !== span.end);
+  // A pair that seems to resume the next morning was written out of order.
+  if (gaps.some((gap) => elapsedMinutes(gap) > HALF_DAY)) return { reason: 'endBeforeStart' };
   const timedBreaks = [...gaps];
   for (const written of line.breaks) {
     if (!Array.isArray(written) || isEmptyPair(...written)) continue;

@@ -58,7 +58,7 @@ export function placePunches(written: readonly TimedMoment[], day: Day, context:
   return readings;
 }
 
-/** A break lies inside its shift, which settles its day and its half of the day. In a repeated hour it is the shortest. */
+/** A break lies inside its shift, which settles its day and a.m. or p.m. In a repeated hour it is the shortest. */
 export function placeBreak([from, to]: [TimedMoment, TimedMoment], shift: Span, context: Context): Span | Fault {
   const spansOf = (first: TimedMoment, second: TimedMoment): Span[] =>
     punchesAfter(shift.start, first.time, context).flatMap((start) =>

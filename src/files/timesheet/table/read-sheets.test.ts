@@ -1,5 +1,5 @@
-import Papa from 'papaparse';
 import { briefOf, fixture, HERE, readText, timesOf } from '../../../../tests/fixtures/timesheets/support';
+import { csvFile } from '../../csv';
 import type { Choices } from '../reading';
 
 /** Rows are written on one line, with " // " between them. */
@@ -208,6 +208,16 @@ describe('pieces and breaks', () => {
       'Date,In,Out,Type // 2026-04-06,9:00,17:00,Work // 2026-04-06,14:00,14:10,Rest',
       '04-06 09:00-17:00',
     ],
+    [
+      'lunch columns in either order',
+      'Date,In,Out,Lunch In,Lunch Out // 2026-04-06,9:00,17:00,12:30,12:00',
+      '04-06 09:00-17:00 less 30',
+    ],
+    [
+      'pairs out of order are not moved to the next day',
+      'Date,In,Out,In,Out // 2026-04-06,12:30,17:30,09:00,12:00',
+      'row 2 endBeforeStart',
+    ],
     ['the lunch shift is work', 'Date,In,Out,Role // 2026-04-06,11:00,15:00,Lunch', '04-06 11:00-15:00'],
     ['a break alone is no shift', 'Date,In,Out,Type // 2026-04-06,13:00,13:30,Break', 'row 2 strayBreak'],
     ['half a break is not guessed', 'Date,In,Lunch out,Lunch in,Out // 2026-04-06,9:00,12:00,,17:00', 'row 2 badBreak'],
@@ -259,10 +269,6 @@ test('the guesses are shown, and a choice overrides one', () => {
 });
 
 describe("the app's own CSV", () => {
-  const fields =
-    'date,start,end,role,rate,break_minutes,net_hours,regular_hours,ot_hours,double_hours,premium,gross,flags,note'.split(
-      ',',
-    );
   const shifts = [
     {
       start: '2026-04-06T09:00-04:00',
@@ -305,12 +311,12 @@ describe("the app's own CSV", () => {
       note: '\tx',
     },
   ];
-  const guarded = (text: string) => text.replace(/^[=+\-@\t\r']/, "'$&");
-  const data = shifts.map(({ start, end, role, rate, minutes, note }) => [
-    ...[start.slice(0, 10), start, end, guarded(role), rate, minutes],
-    ...['1.00', '1.00', '0.00', '0.00', '0.00', '20.00', '', guarded(note)],
-  ]);
-  const csv = `\uFEFF${Papa.unparse({ fields, data }, { quotes: true })}\r\n`;
+  const rows = shifts.map(({ minutes, ...shift }) => ({
+    ...shift,
+    date: shift.start.slice(0, 10),
+    break_minutes: minutes,
+  }));
+  const csv = csvFile(rows, { from: '2026-04-06', to: '2026-11-01' }).text;
 
   test.each(['America/New_York', 'Asia/Tokyo'])('comes back as it was, in %s', (zone) => {
     expect(readText(csv, {}, { ...HERE, zone }).shifts).toMatchObject(
