@@ -45,7 +45,7 @@ function addLine(slice: Slice, kind: Band, limit: Limit, from: number, to: numbe
 
 /**
  * Daily limits go first, and the weekly limit counts only what they leave, so no minute is counted twice. Returns the
- * minutes that they left, which are all that count toward consecutive hours (COMPS Order, rule 4.1.2).
+ * minutes that they left, which are all that count toward consecutive hours (COMPS Order, rule 4.1).
  */
 function classify(slice: Slice, daily: DayCount, consecutive: number): number {
   const { rules, week } = slice;

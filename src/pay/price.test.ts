@@ -15,6 +15,17 @@ import { totalsOf } from './totals';
 const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const OWNED = { jobId: 'job', createdAt: '2027-01-01T00:00:00.000Z' };
 const BASIC = { ruleSet: 'basic' };
+const NIGHTS = {
+  kind: 'flatPerHour',
+  value: '2.00',
+  days: WEEKDAYS,
+  dates: [],
+  windowStart: '22:00',
+  windowEnd: '06:00',
+  manualOnly: false,
+  specialDay: false,
+  from: null,
+};
 
 const on = (day) => addDays('2027-01-04', DAYS.indexOf(day));
 
@@ -25,6 +36,7 @@ function shift(times, more = {}) {
   return newShift({ ...OWNED, ...punches, id: times, roleId: 'role', zone: 'UTC', rate: '20.00', ...more });
 }
 
+const differential = (given) => ({ id: 'extra', jobId: 'job', name: 'Extra', archivedAt: null, ...given });
 const weekdays = (times) => DAYS.slice(0, 5).map((day) => shift(`${day} ${times}`));
 const priced = (terms, shifts, more = {}) =>
   price({ job: jobWith(...terms), shifts, differentials: [], otherPay: [], ...more });
@@ -75,17 +87,6 @@ describe('dated job terms', () => {
 });
 
 describe('dated differentials, over five nights of eight hours', () => {
-  const NIGHTS = {
-    kind: 'flatPerHour',
-    value: '2.00',
-    days: WEEKDAYS,
-    dates: [],
-    windowStart: '22:00',
-    windowEnd: '06:00',
-    manualOnly: false,
-    specialDay: false,
-    from: null,
-  };
   const fromThursday = (change) => ({ ...NIGHTS, ...change, from: on('Thu') });
 
   test.each([
@@ -107,7 +108,7 @@ describe('dated differentials, over five nights of eight hours', () => {
       '32.00',
     ],
   ])('%s', (_, given, premium) => {
-    const differentials = [{ id: 'nights', jobId: 'job', name: 'Nights', archivedAt: null, ...given }];
+    const differentials = [differential(given)];
     expect(premiumOf(priced([BASIC], weekdays('22:00-06:00'), { differentials }))).toBe(premium);
   });
 });
@@ -137,6 +138,23 @@ describe('Colorado', () => {
   test('overtime names the limit that was reached first', () => {
     expect(colorado('Mon 22:00-14:00')).toEqual(['2 regular', '10 regular', '4 consecutive']);
   });
+});
+
+test.each([
+  ['us-federal', '960 + 80, which covers the overtime extra', '1040.00'],
+  ['colorado', '960 + 80 + 8 × 1,040 ÷ 48 ÷ 2', '1126.67'],
+])('%s: 48 hours, 8 of them at a holiday rate of 50%%, pay %s', (ruleSet, _, gross) => {
+  const terms = {
+    ...NIGHTS,
+    kind: 'percent',
+    value: '50',
+    dates: [on('Mon')],
+    windowStart: null,
+    windowEnd: null,
+    specialDay: true,
+  };
+  const shifts = [...weekdays('09:00-17:00'), shift('Sat 09:00-17:00')];
+  expect(grossOf(priced([{ ruleSet }], shifts, { differentials: [differential({ terms: [terms] })] }))).toBe(gross);
 });
 
 test("Nevada's 24 hours follow the clock when shifts overlap", () => {
