@@ -44,19 +44,24 @@ function splitAtClockChange({ start, end, offset }: Stretch, endOffset: number, 
   ].filter((part) => part.start < part.end);
 }
 
-function partsOutside({ start, end, offset }: Stretch, from: Instant, to: Instant): Stretch[] {
-  const before = { start, end: Math.min(end, from), offset };
-  const after = { start: Math.max(start, to), end, offset };
-  if (start < from) return end > to ? [before, after] : [before];
-  return end > to ? [after] : [];
+function partsOutside(stretch: Stretch, from: Instant, to: Instant): Stretch[] {
+  const { start, end, offset } = stretch;
+  if (end <= from || to <= start) return [stretch];
+  if (from <= start) return to < end ? [{ start: to, end, offset }] : [];
+  const before = { start, end: from, offset };
+  return to < end ? [before, { start: to, end, offset }] : [before];
 }
 
 /** What is left when the time between two instants is taken out. */
 export function without(stretches: Stretch[], from: Instant, to: Instant): Stretch[] {
   if (to <= from) return stretches;
-  // Most shifts lose one break from one stretch, and `flatMap` would cost more than the rest of their pricing.
-  if (stretches.length === 1 && stretches[0]) return partsOutside(stretches[0], from, to);
-  return stretches.flatMap((stretch) => partsOutside(stretch, from, to));
+  let left: Stretch[] | undefined;
+  for (const stretch of stretches) {
+    const parts = partsOutside(stretch, from, to);
+    if (left) left.push(...parts);
+    else left = parts;
+  }
+  return left ?? [];
 }
 
 /** What the clock showed as a paid minute began. The first is minute 0. */
