@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { arbitraryJob, arbitraryRecords, jobWith } from '../../tests/support/arbitrary-logs';
+import { arbitraryJob, arbitraryRecords, jobWith, UNSHRUNK } from '../../tests/support/arbitrary-logs';
 import { addDays, isWithin, lengthOf } from '../model/calendar';
 import { RULE_SET_IDS } from '../model/job';
 import { punchDate } from '../model/punch';
@@ -12,16 +12,16 @@ const startsWithin = (shift, range) => isWithin(punchDate(shift.start), range);
 
 /** Loads as the store does: asks, reads those dates, and asks again until nothing more is wanted. */
 function load(log, range) {
-  let loaded = { ...log, shifts: [], otherPay: [] };
+  let dates = datesNeeded({ ...log, shifts: [], otherPay: [] }, range);
   for (;;) {
-    const dates = datesNeeded(loaded, range);
-    if (loaded.dates && isWithin(dates.from, loaded.dates) && isWithin(dates.to, loaded.dates)) return loaded;
-    loaded = {
+    const loaded = {
       ...log,
-      dates,
       shifts: log.shifts.filter((shift) => startsWithin(shift, dates)),
       otherPay: log.otherPay.filter((pay) => isWithin(pay.date, dates)),
     };
+    const { from, to } = datesNeeded(loaded, range);
+    if (isWithin(from, dates) && isWithin(to, dates)) return loaded;
+    dates = { from: from < dates.from ? from : dates.from, to: to > dates.to ? to : dates.to };
   }
 }
 
@@ -65,7 +65,7 @@ test.each([
     if (everything.ofShifts.length > 0 && loaded.shifts.length < log.shifts.length) partlyLoaded++;
   });
 
-  fc.assert(agrees, { seed: 1, numRuns });
+  fc.assert(agrees, { ...UNSHRUNK, seed: 1, numRuns });
   expect(partlyLoaded).toBeGreaterThan(numRuns / 4);
 });
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { arbitraryChoice, arbitraryRecords, jobWith } from '../../tests/support/arbitrary-logs';
+import { arbitraryChoice, arbitraryRecords, jobWith, UNSHRUNK } from '../../tests/support/arbitrary-logs';
 import { naivePay } from '../../tests/support/naive-pay';
 import { dateOf } from '../model/calendar';
 import { RULE_SET_IDS } from '../model/job';
@@ -73,6 +73,6 @@ test.each(RULE_SET_IDS)('%s: the engine agrees with a minute-by-minute count', (
     if (lines.some((line) => line.limit === 'weekly' && line.week.leaveMinutes > 0)) reached.add('counted leave');
   });
 
-  fc.assert(agrees, { seed: RULE_SET_IDS.indexOf(ruleSet), numRuns: 30 });
+  fc.assert(agrees, { ...UNSHRUNK, seed: RULE_SET_IDS.indexOf(ruleSet), numRuns: 30 });
   expect([...reached]).toEqual(expect.arrayContaining([...ALWAYS, ...REACHES[ruleSet]]));
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { arbitraryJob, arbitraryRecords, jobWith } from '../../tests/support/arbitrary-logs';
+import { arbitraryJob, arbitraryRecords, jobWith, UNSHRUNK } from '../../tests/support/arbitrary-logs';
 import { addDays, WEEKDAYS } from '../model/calendar';
 import { termsOn } from '../model/dated';
 import { RULE_SET_IDS } from '../model/job';
@@ -10,7 +10,7 @@ import { newShift } from '../model/shift';
 import { amountOf, isHoursLine } from './line';
 import { paidTimeOf } from './paid-time';
 import { price } from './price';
-import { totalsOf } from './totals';
+import { datedWithin, totalsOf } from './totals';
 
 const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const OWNED = { jobId: 'job', createdAt: '2027-01-01T00:00:00.000Z' };
@@ -82,7 +82,7 @@ describe('dated job terms', () => {
       expect(totalsOf(lines).netMinutes).toBe(addUp(log.shifts, paid));
       expect(totalsOf(lines).gross.toFraction()).toBe(sum(lines.map(amountOf)).toFraction());
     });
-    fc.assert(addsUp, { seed: 1 });
+    fc.assert(addsUp, { ...UNSHRUNK, seed: 1 });
   });
 });
 
@@ -164,6 +164,17 @@ test("Nevada's 24 hours follow the clock when shifts overlap", () => {
   const lines = priced([{ ruleSet: 'nevada' }], shifts);
   expect(hoursOf(lines)).toEqual(['8 regular', '2 daily', '2 regular', '1 daily', '1 regular']);
   expect(grossOf(lines)).toBe('248.00');
+});
+
+test('a workday that starts at 01:30 gets back the half hour that the clocks repeat', () => {
+  const terms = { ...BASIC, overnight: 'split', workweekStart: { date: on('Mon'), time: '01:30' } };
+  const night = shift('Sat 22:00-06:00', {
+    start: '2027-11-06T22:00-04:00',
+    end: '2027-11-07T06:00-05:00',
+    zone: 'America/New_York',
+  });
+  const minutesOn = (date) => totalsOf(datedWithin(priced([terms], [night]), { from: date, to: date })).netMinutes;
+  expect(['2027-11-06', '2027-11-07'].map(minutesOn)).toEqual([240, 300]);
 });
 
 describe('California', () => {

@@ -27,6 +27,9 @@ const PLACES = [
 ];
 const DIFFERENTIAL_IDS = ['d0', 'd1', 'd2'];
 
+/** Shrinking a failing log takes minutes, and the difference already names the shift and the rule. */
+export const UNSHRUNK = { endOnFailure: true };
+
 const between = (min, max) => fc.integer({ min, max });
 const weighted = (...choices) => fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
 const seldom = (arbitrary, usual = null) => weighted([4, fc.constant(usual)], [1, arbitrary]);
