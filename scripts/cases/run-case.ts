@@ -1,4 +1,4 @@
-import { audit } from '../../src/audit/audit';
+import { audit, type AuditInput } from '../../src/audit/audit';
 import { NO_ANSWERS } from '../../src/model/answers';
 import type { DateRange } from '../../src/model/calendar';
 import type { Log } from '../../src/model/log';
@@ -9,17 +9,20 @@ import { price } from '../../src/pay/price';
 import { datedWithin, totalsOf } from '../../src/pay/totals';
 import { readCase } from './read-case';
 
+/** A case is audited as on a phone in the US, with the default settings and no question answered. */
+export const auditInputOf = (log: Log, period: DateRange, stubs: Paystub[]): AuditInput => ({
+  log,
+  period,
+  stubs,
+  roles: [],
+  tolerance: DEFAULT_SETTINGS.stubTolerance,
+  country: 'US',
+  answers: NO_ANSWERS,
+  clockRunning: false,
+});
+
 function auditOf(log: Log, period: DateRange, stub: Paystub): object {
-  const { outcome, findings, shortBy } = audit({
-    log,
-    period,
-    stubs: [stub],
-    roles: [],
-    tolerance: DEFAULT_SETTINGS.stubTolerance,
-    country: 'US',
-    answers: NO_ANSWERS,
-    clockRunning: false,
-  });
+  const { outcome, findings, shortBy } = audit(auditInputOf(log, period, [stub]));
   return { outcome, causes: findings.map(({ cause }) => cause), shortBy: toAmount(shortBy, log.job.currency) };
 }
 

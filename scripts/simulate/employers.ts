@@ -1,12 +1,19 @@
 import type { Cause } from '../../src/audit/finding';
-import { dayAt, wallAt, type Books, type Worked } from './payroll';
+import { addUp } from '../../src/model/lists';
+import { dayAt, runPayroll, wallAt, type Books, type Worked } from './payroll';
 import type { Random } from './random';
 
 /** What an employer does to faultless books. It gives nothing back for a worker whom it cannot affect. */
 export type Employer = (books: Books, random: Random) => Partial<Books> | undefined;
 
-const inPeriod = ({ shifts, first, last }: Books): Worked[] =>
+export const inPeriod = ({ shifts, first, last }: Books): Worked[] =>
   shifts.filter(({ start }) => first <= dayAt(start) && dayAt(start) <= last);
+
+const regularMinutes = (books: Books): number =>
+  addUp(runPayroll(books), ({ band, minutes }) => (band === 'regular' ? minutes : 0));
+
+const ifLessOvertime = (books: Books, change: Partial<Books>) =>
+  regularMinutes({ ...books, ...change }) > regularMinutes(books) ? change : undefined;
 
 const each = ({ shifts }: Books, change: (shift: Worked) => Partial<Worked>) => ({
   shifts: shifts.map((shift) => ({ ...shift, ...change(shift) })),
@@ -41,16 +48,19 @@ export const SHORT_EMPLOYERS = {
     return inPeriod(books).some((shift) => byWallClock(shift).end < shift.end) ? each(books, byWallClock) : undefined;
   },
   overtimeAtStraightTime: () => ({ law: { weekly: Infinity } }),
-  weeksAveraged: ({ law, first, last, weekStart }) =>
-    last - first === 13 && weekStart === first && !law.weekDays
-      ? { law: { ...law, weekly: 2 * law.weekly, weekDays: 14, seventhDay: false } }
-      : undefined,
-  rolesCountedApart: ({ shifts }) => (shifts.some(({ role }) => role > 0) ? { countsRolesApart: true } : undefined),
+  weeksAveraged(books) {
+    const { law, first, last, weekStart } = books;
+    if (last - first !== 13 || weekStart !== first || law.weekDays || law.seventhDay) return undefined;
+    return ifLessOvertime(books, { law: { ...law, weekly: 2 * law.weekly, weekDays: 14 } });
+  },
+  rolesCountedApart: (books) =>
+    books.shifts.some(({ role }) => role > 0) ? ifLessOvertime(books, { countsRolesApart: true }) : undefined,
   doubleTimeAsOvertime: ({ law }) => (law.double ? { paysDoubleAsOvertime: true } : undefined),
-  dailyOvertimeMissing: ({ law: { weekly, weekDays, onShiftRate } }) => ({ law: { weekly, weekDays, onShiftRate } }),
+  dailyOvertimeMissing: ({ law: { daily, weekly, weekDays, onShiftRate } }) =>
+    daily ? { law: { weekly, weekDays, onShiftRate } } : undefined,
   tippedOvertimeOnCashWage: ({ tipCredit }) => (tipCredit > 0 ? { tipCredit: 0 } : undefined),
-  overtimeOnBaseRate({ law, tipCredit, nightRate }) {
-    if (tipCredit > 0) return undefined;
+  overtimeOnBaseRate({ law, tipCredit, nightRate, extras }) {
+    if (tipCredit > 0 || law.onShiftRate || nightRate + extras.length === 0) return undefined;
     return nightRate > 0 ? { law: { ...law, onShiftRate: true } } : { leavesOutBonus: true };
   },
   wrongRate(books, random) {

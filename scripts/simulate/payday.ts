@@ -4,10 +4,12 @@ import { NO_ANSWERS, type Answer } from '../../src/model/answers';
 import { dateOf } from '../../src/model/calendar';
 import { changeTerms } from '../../src/model/dated';
 import type { Job, JobTerms } from '../../src/model/job';
+import { addUp } from '../../src/model/lists';
+import type { Paystub } from '../../src/model/paystub';
 import { termsOfRuleSet } from '../../src/pay/rule-sets';
-import { CORRECT_EMPLOYERS, SHORT_EMPLOYERS } from './employers';
+import { CORRECT_EMPLOYERS, inPeriod, SHORT_EMPLOYERS } from './employers';
 import type { Books } from './payroll';
-import { printStub, type Layout } from './print-stub';
+import { printStub, withTips, type Layout } from './print-stub';
 import type { Random } from './random';
 import { hireWorker, logOf, type Worker } from './worker';
 
@@ -21,44 +23,56 @@ export interface Payday {
   input: AuditInput;
   /** The job as it is once the worker has given every setting. */
   trueJob: Job;
+  /** The log is off the clock, and the mistake takes no more time than the audit must allow for that. */
+  isWithinNoise: boolean;
 }
 
+const YEAR = { from: '2026-01-01', to: '2026-12-31' };
+/** Ends the day before the clocks go back. */
+const AUTUMN_WEEK = { from: '2026-10-25', to: '2026-10-31' };
 const TOLERANCE = '1.00';
+const NOISE_HOURS_PER_SHIFT = 3 / 60;
 
 const pickLayout = (random: Random): Layout => ({
   isHalfTime: random.chance(0.25),
   paysPrintedHours: random.chance(0.5),
 });
 
-function paydayOf(kind: Payday['kind'], worker: Worker, books: Books, layout: Layout, random: Random): Payday {
+const hoursOn = ({ lines }: Paystub, { isHalfTime }: Layout): number =>
+  addUp(lines, ({ kind, hours }) => (kind === 'regular' || (!isHalfTime && kind !== 'premium') ? Number(hours) : 0));
+
+function paydayOf(kind: Payday['kind'], worker: Worker, stub: Paystub, hoursTaken: number, random: Random): Payday {
+  const { books } = worker;
   const slip = random.chance(0.5) ? 2 : 0;
   const log = logOf(worker, () => random.between(-slip, slip));
   const input = {
     log,
     period: { from: dateOf(books.first), to: dateOf(books.last) },
-    stubs: [printStub(books, layout)],
+    stubs: [stub],
     roles: [],
     tolerance: TOLERANCE,
-    country: worker.books.law.onShiftRate ? 'CA' : 'US',
+    country: books.law.onShiftRate ? 'CA' : 'US',
     answers: NO_ANSWERS,
     clockRunning: false,
   };
-  return { kind, input, trueJob: log.job };
+  // Up to two hundredths come and go with the printing.
+  const isWithinNoise = slip > 0 && hoursTaken > 0.025 && hoursTaken <= NOISE_HOURS_PER_SHIFT * inPeriod(books).length;
+  return { kind, input, trueJob: log.job, isWithinNoise };
 }
 
-/** Hires workers until the mistake costs one more than the tolerance. Tips lift a quarter of these stubs past the estimate. */
+/** Hires until the mistake costs a worker more than the tolerance. Tips lift a quarter of these past the estimate. */
 export function shortPayday(kind: Mistake, random: Random): Payday {
   for (;;) {
-    const worker = hireWorker(random);
+    const worker = hireWorker(random, kind === 'clockChangeHour' ? AUTUMN_WEEK : YEAR);
     const change: Partial<Books> | undefined = SHORT_EMPLOYERS[kind](worker.books, random);
     if (!change) continue;
-    const books = { ...worker.books, ...change };
     const layout = pickLayout(random);
-    const short = Number(printStub(worker.books, layout).gross) - Number(printStub(books, layout).gross);
+    const due = printStub(worker.books, layout);
+    const paid = printStub({ ...worker.books, ...change }, layout);
+    const short = Number(due.gross) - Number(paid.gross);
     if (short < Number(TOLERANCE) + 0.005) continue;
-    if (random.chance(0.25))
-      books.extras = [...books.extras, { kind: 'tips', amount: short + random.between(20, 400) }];
-    return paydayOf(kind, worker, books, layout, random);
+    const stub = random.chance(0.25) ? withTips(paid, short + random.between(20, 400)) : paid;
+    return paydayOf(kind, worker, stub, hoursOn(due, layout) - hoursOn(paid, layout), random);
   }
 }
 
@@ -71,9 +85,9 @@ function withJob(input: AuditInput, change: Partial<JobTerms>, rulesChosen = inp
 }
 
 export function correctPayday(kind: Correct, random: Random): Payday {
-  const worker = hireWorker(random);
+  const worker = hireWorker(random, YEAR);
   const change = kind === 'workweekUnset' || kind === 'rulesUnset' ? {} : CORRECT_EMPLOYERS[kind](worker.books, random);
-  const payday = paydayOf(kind, worker, { ...worker.books, ...change }, pickLayout(random), random);
+  const payday = paydayOf(kind, worker, printStub({ ...worker.books, ...change }, pickLayout(random)), 0, random);
   if (kind === 'workweekUnset') payday.input = withJob(payday.input, { workweekStart: null });
   if (kind === 'rulesUnset') payday.input = withJob(payday.input, termsOfRuleSet('basic'), false);
   return payday;

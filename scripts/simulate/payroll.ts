@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY, modulo, type Day } from '../../src/model/calendar';
+import type { Day } from '../../src/model/calendar';
 import type { RuleSetId } from '../../src/model/job';
 import { addUp, groupBy } from '../../src/model/lists';
 import type { Instant } from '../../src/model/punch';
@@ -7,6 +7,8 @@ import { offsetAt } from '../../src/model/zone';
 // The employers' own payroll. It counts minute by minute in floats, and shares no code with the engine or the audit.
 
 export const ZONE = 'America/New_York';
+
+const MINUTES_PER_DAY = 1440;
 
 /** Limits are in hours. */
 export interface Law {
@@ -103,9 +105,14 @@ function paidMinutes({ start, end, breakMinutes }: Worked): number[] {
   return walls;
 }
 
+/** More than floats can drift, and less than any part of a minute that is counted. */
+const SLIVER = 1e-6;
+
 function blocksOf(shifts: Worked[], books: Books): Block[] {
   const { law } = books;
-  const isPast = (minutes: number, hours = Infinity) => minutes >= hours * 60;
+  const isPast = (minutes: number, hours = Infinity) => minutes + SLIVER >= hours * 60;
+  // Hundredths of an hour come to whole fifths of a minute.
+  const part = books.misreadsMinutes === 'ofEachShift' ? 0.2 : 1;
   const blocks: Block[] = [];
   let today = { day: NaN, minutes: 0 };
   let thisWeek = { week: NaN, regular: 0, days: 0 };
@@ -117,8 +124,8 @@ function blocksOf(shifts: Worked[], books: Books): Block[] {
     let block: Block | undefined;
     const walls = paidMinutes(shift);
     const credited = books.misreadsMinutes === 'ofEachShift' ? misread(walls.length) : walls.length;
-    for (const [worked, wall] of walls.slice(0, Math.ceil(credited)).entries()) {
-      const part = Math.min(1, credited - worked);
+    for (let worked = 0; worked + SLIVER < credited; worked += part) {
+      const wall = walls[Math.floor(worked + SLIVER)] ?? NaN;
       const day = books.splitsOvernight ? Math.floor(wall / MINUTES_PER_DAY) : startDay;
       if (day !== today.day) {
         today = { day, minutes: 0 };
@@ -144,17 +151,27 @@ function blocksOf(shifts: Worked[], books: Books): Block[] {
         blocks.push(block);
       }
       block.minutes += part;
-      if (modulo(wall - 22 * 60, MINUTES_PER_DAY) < 8 * 60) block.nightMinutes += part;
+      if ((wall - 22 * 60) % MINUTES_PER_DAY < 8 * 60) block.nightMinutes += part;
     }
   }
   return blocks;
 }
 
 export function runPayroll(books: Books): Paid[] {
+  if (books.countsRolesApart) {
+    return [...groupBy(books.shifts, ({ role }) => role)].flatMap(([role, shifts]) =>
+      runPayroll({ ...books, shifts, countsRolesApart: false, leavesOutBonus: role > 0 }),
+    );
+  }
   const { law, first, last } = books;
-  const shifts = books.shifts.filter(({ start }) => weekOf(dayAt(start), books) <= weekOf(last, books));
-  const counted = groupBy(shifts, ({ role }) => (books.countsRolesApart ? role : 0));
-  const blocks = [...counted.values()].flatMap((own) => blocksOf(own, books));
+  const shifts = books.shifts.filter(({ start }) => {
+    const day = dayAt(start);
+    return (
+      weekOf(day, books) <= weekOf(last, books) &&
+      (law.rollingBelowRate ?? weekOf(day + 1, books) >= weekOf(first, books))
+    );
+  });
+  const blocks = blocksOf(shifts, books);
   const bonus = addUp(books.extras, ({ kind, amount }) =>
     kind === 'productionBonus' && !books.leavesOutBonus ? amount : 0,
   );

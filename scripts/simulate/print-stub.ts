@@ -1,6 +1,6 @@
 import { addUp, groupBy } from '../../src/model/lists';
 import type { Paystub, StubLine, StubLineKind } from '../../src/model/paystub';
-import { misread, runPayroll, type Books } from './payroll';
+import { misread, runPayroll, type Books, type Extra } from './payroll';
 
 export interface Layout {
   /** 45 h and 5 h at 0.5×, in place of 40 h and 5 h at 1.5×. */
@@ -10,6 +10,22 @@ export interface Layout {
 }
 
 const toCents = (amount: number): string => (amount + 1e-9).toFixed(2);
+
+const extraLine = ({ kind, amount }: Extra): StubLine => ({
+  kind,
+  label: '',
+  hours: null,
+  rate: null,
+  amount: toCents(amount),
+});
+
+function stubOf(lines: StubLine[]): Paystub {
+  const gross = toCents(addUp(lines, ({ amount }) => Number(amount)));
+  return { regularHours: null, overtimeHours: null, doubleHours: null, gross, lines };
+}
+
+export const withTips = ({ lines }: Paystub, amount: number): Paystub =>
+  stubOf([...lines, extraLine({ kind: 'tips', amount })]);
 
 /** A line for each regular rate, and one blended line for each other band. */
 export function printStub(books: Books, { isHalfTime, paysPrintedHours }: Layout): Paystub {
@@ -48,8 +64,7 @@ export function printStub(books: Books, { isHalfTime, paysPrintedHours }: Layout
       addUp(paid, ({ nightMinutes }) => nightMinutes),
       books.nightRate,
     ),
-    ...books.extras.map(({ kind, amount }) => ({ kind, label: '', hours: null, rate: null, amount: toCents(amount) })),
+    ...books.extras.map(extraLine),
   ];
-  const gross = toCents(addUp(lines, ({ amount }) => Number(amount)));
-  return { regularHours: null, overtimeHours: null, doubleHours: null, gross, lines };
+  return stubOf(lines);
 }

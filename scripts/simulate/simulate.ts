@@ -10,7 +10,7 @@ export type Moment = keyof ReturnType<typeof auditsOf>;
 
 type Judged = Pick<Audit, 'outcome'> & { causes: string[] };
 
-export type Result = { kind: Payday['kind'] } & Record<Moment, Judged>;
+export type Result = Pick<Payday, 'kind' | 'isWithinNoise'> & Record<Moment, Judged>;
 
 export interface Measure {
   name: string;
@@ -46,13 +46,21 @@ export const MEASURES: Measure[] = [
 export const percentOf = ({ holds }: Measure, results: Result[], moment: Moment): number =>
   (100 * results.filter((result) => holds(result[moment], result.kind)).length) / results.length;
 
+/** The targets are for these. A few minutes a shift at the right rates is, by the audit's own definition, noise. */
+export const beyondNoise = (results: Result[]): Result[] => results.filter(({ isWithinNoise }) => !isWithinNoise);
+
 export const meets = ({ target }: Measure, percent: number): boolean =>
   'atLeast' in target ? percent >= target.atLeast : percent <= target.atMost;
 
 function resultOf(payday: Payday): Result {
   const judged = ({ outcome, findings }: Audit) => ({ outcome, causes: findings.map(({ cause }) => cause) });
   const { atFirst, answered } = auditsOf(payday);
-  return { kind: payday.kind, atFirst: judged(atFirst), answered: judged(answered) };
+  return {
+    kind: payday.kind,
+    isWithinNoise: payday.isWithinNoise,
+    atFirst: judged(atFirst),
+    answered: judged(answered),
+  };
 }
 
 /** Audits about `count` short stubs and as many correct ones, shared equally among their kinds. */

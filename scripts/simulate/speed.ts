@@ -22,7 +22,7 @@ function timeOf(work: () => unknown, repeats: number): number {
 function costOf(input: AuditInput): number {
   const { log, period } = input;
   const fortnight = { ...log, shifts: log.shifts.filter(({ start }) => isWithin(punchDate(start), period)) };
-  return timeOf(() => audit(input), 2) / timeOf(() => totalsOf(price(fortnight)), 50);
+  return timeOf(() => audit(input), 1) / timeOf(() => totalsOf(price(fortnight)), 50);
 }
 
 /** For each kind of stub, what audits of a fortnight cost as multiples of pricing that fortnight once. */

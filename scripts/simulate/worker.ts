@@ -1,4 +1,4 @@
-import { dateOf, dayOf, MINUTES_PER_DAY, WEEKDAYS } from '../../src/model/calendar';
+import { dateOf, dayOf, MINUTES_PER_DAY, WEEKDAYS, type DateRange } from '../../src/model/calendar';
 import type { Differential } from '../../src/model/differential';
 import { newJob, RULE_SET_IDS, type Job, type RuleSetId } from '../../src/model/job';
 import type { Log } from '../../src/model/log';
@@ -49,13 +49,14 @@ function workShifts(random: Random, { first, last, tipCredit }: Omit<Books, 'shi
   return shifts;
 }
 
-export function hireWorker(random: Random): Worker {
+/** The pay period holds a day of `dates`. */
+export function hireWorker(random: Random, dates: DateRange): Worker {
   const ruleSet = random.chance(0.5)
     ? random.pick(['us-federal', 'us-federal', 'california'] as const)
     : random.pick(RULE_SET_IDS);
   const law = LAWS[ruleSet];
   const type = law.weekDays ? 'biweekly' : random.pick(['weekly', 'biweekly', 'biweekly', 'semimonthly'] as const);
-  const anchor = dateOf(dayOf('2026-01-01') + random.between(0, 364));
+  const anchor = dateOf(random.between(dayOf(dates.from), dayOf(dates.to)));
   const schedule = { type, anchor, startDays: [1, 16] };
   const { from, to } = scheduledPeriod(schedule, anchor);
 

@@ -7,22 +7,15 @@ import { withTerms } from './causes/suspect';
 import { logIncomplete, notGross, otherPeriod, otherWorkweek } from './doubts';
 import { explain } from './explain';
 import { explainedVerdict } from './explained';
-import type { Explanation } from './explanation';
 import type { Audit, NotChecked } from './finding';
 import type { AuditInput } from './input';
 import { rowsOf } from './rows';
+import { givenNextStub } from './ties';
 import { isMistake } from './trial';
 import { unexplainedVerdict } from './unexplained';
 import { cannotTell, outcomeOf, unloggedPay, verdictOf, type Verdict } from './verdict';
 
 export type { AuditInput };
-
-/** Once the user has looked at the next stub, the period's edge is either the reason or no reason. */
-function stillStanding(explanations: Explanation[], { answers }: AuditInput): Explanation[] {
-  const isAtEdge = ({ steps }: Explanation) => steps.some(({ suspect }) => suspect.reason.cause === 'periodEdge');
-  if (answers.onNextStub === 'no') return explanations.filter((explanation) => !isAtEdge(explanation));
-  return answers.onNextStub === 'yes' && explanations.some(isAtEdge) ? explanations.filter(isAtEdge) : explanations;
-}
 
 function judge(file: CaseFile): Verdict {
   const { stub, shortfall, tolerance, input } = file;
@@ -33,7 +26,7 @@ function judge(file: CaseFile): Verdict {
       : cannotTell(file, { cause: 'hoursNeeded', needs: 'hours' });
   }
 
-  const explanations = stillStanding(explain(file), input);
+  const explanations = givenNextStub(input.answers, explain(file));
   const [best] = explanations;
   const isSettled = best?.mistakes === 0 && (isWithinTolerance || best.isSure);
   const doubt = isSettled ? undefined : (otherWorkweek(file, best) ?? otherPeriod(file, best) ?? notGross(file, best));

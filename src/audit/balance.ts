@@ -75,13 +75,15 @@ function duesOf(reading: Reading, payroll: Payroll, cent: number): Due[] {
       ...due,
       // Payroll may round the regular rate, and then its multiple.
       rounding: due.rounding + (isWholeCents(hourly) ? 0 : 2 * HALF_CENT * hours),
-      perMinute: due.perMinute + (unsure + (variety * hours) / netHours + Math.abs(bonus) / (hours || 1)) / 60,
+      perMinute: (Math.max(rateSpread, unsure) + (variety * hours) / netHours + Math.abs(bonus) / (hours || 1)) / 60,
     };
   }
 
   const premiumHours = addUp(differentials, ({ rate, minutes }) => (isWholeCents(Number(rate)) ? 0 : minutes / 60));
   return [
-    ...BANDS.filter((band) => payroll.minutes[band] > 0 || reading.minutes[band]).map(bandDue),
+    ...BANDS.filter((band) => [payroll.pay[band], reading.minutes[band], reading.rows?.[band]].some(Number)).map(
+      bandDue,
+    ),
     {
       row: 'premium',
       due: Number(payroll.pay.premium),

@@ -1,12 +1,14 @@
-import { isWithin } from '../model/calendar';
-import { onPayroll } from '../model/log';
+import { dayOf, isWithin, type DateRange } from '../model/calendar';
+import { onPayroll, type Log } from '../model/log';
 import { decimalsOf, exact, toDecimal, type Money } from '../model/money';
-import { punchDate } from '../model/punch';
+import { earnedOver } from '../pay/bonus';
 import { datesNeeded } from '../pay/dates-needed';
+import { rulesOf } from '../pay/rules';
+import { workweekOn } from '../pay/workweek';
 import type { AuditInput } from './input';
 import { otherPayIn, payrollOf, type Payroll } from './payroll';
 import { readingsOf, type Reading } from './reading';
-import { readStubs, type Stub } from './stub';
+import { readStubs, withMisnamedPay, type Stub } from './stub';
 
 /** What every step of an audit works from. */
 export interface CaseFile {
@@ -22,16 +24,27 @@ export interface CaseFile {
   round: (amount: Money) => Money;
 }
 
+/** Keeps only the shifts that bear on the period, since they are priced again for every suspect. */
+function estimateOf(log: Log, period: DateRange): Payroll {
+  const history = rulesOf(log.job);
+  const bonuses = log.otherPay.filter(({ date }) => isWithin(date, period));
+  const { first } = workweekOn(history, Math.min(dayOf(period.from), ...bonuses.map((pay) => earnedOver(pay).first)));
+  const { last } = workweekOn(history, dayOf(period.to));
+  const reachesBack = history.some(({ set }) => set.rollingDay ?? set.consecutiveHours);
+  const from = reachesBack ? dayOf(datesNeeded(log, period).from) : first;
+  const shifts = log.shifts.filter(({ start, end }) => from <= dayOf(end) && dayOf(start) <= last + 1);
+  return payrollOf({ ...log, shifts }, period);
+}
+
 export function caseFileOf(input: AuditInput): CaseFile {
   const log = onPayroll(input.log);
-  const needed = datesNeeded(log, input.period);
-  const shifts = log.shifts.filter(({ start }) => isWithin(punchDate(start), needed));
-  const estimate = payrollOf({ ...log, shifts }, input.period);
+  const estimate = estimateOf(log, input.period);
 
   const decimals = decimalsOf(log.job.currency);
   const round = (amount: Money) => exact(toDecimal(amount, decimals));
   const tolerance = exact(input.tolerance);
-  const stub = readStubs(input.stubs, otherPayIn(estimate.lines), tolerance, round);
+  const read = readStubs(input.stubs, otherPayIn(estimate.lines), tolerance, round);
+  const stub = withMisnamedPay(read, round(estimate.gross));
   const shortfall = round(estimate.gross).sub(stub.pay);
   return {
     input,

@@ -9,13 +9,14 @@ import { rulesOf } from '../pay/rules';
 import { datedWithin } from '../pay/totals';
 import { caseFileOf, type CaseFile } from './case-file';
 import { withTerms } from './causes/suspect';
-import { explain, ROUNDING_ALONE } from './explain';
+import { explain } from './explain';
 import { byMerit, type Explanation } from './explanation';
 import { fitHours } from './fit-hours';
 import type { AuditInput } from './input';
 import { clockNoise } from './noise';
 import { minutesIn } from './payroll';
 import { netMinutesOver } from './reading';
+import { ROUNDING_ALONE } from './search';
 import { isLongShot } from './trial';
 import { bareFinding, cannotTell, verdictOf, type Verdict } from './verdict';
 
@@ -24,6 +25,9 @@ import { bareFinding, cannotTell, verdictOf, type Verdict } from './verdict';
 /** Net pay has lost at least Social Security and Medicare, 7.65%, and seldom more than 40%. */
 const NET_SHARE = { least: 0.6, most: 0.925 };
 const YEAR_TO_DATE_SHARE = 1.8;
+
+/** An unconfirmed workweek is asked about before any claim, even if it fits somewhat worse than the mistake. */
+const WORTH_A_QUESTION = 3;
 
 /** One of four other periods will often come near by chance. */
 const DOUBT_OF_OTHER_PERIOD = 5;
@@ -59,9 +63,7 @@ function bestChoice<Choice>(
     .sort((a, b) => byMerit(a.fit, b.fit));
   if (!best || !rival) return best?.choice;
   const { isSure, steps } = best.fit;
-  return (isSure && steps.length === 0) || (isSure >= rival.isSure && best.fit.doubt + doubt < rival.doubt)
-    ? best.choice
-    : undefined;
+  return (isSure && steps.length === 0) || best.fit.doubt + doubt < rival.doubt ? best.choice : undefined;
 }
 
 export function otherWorkweek(file: CaseFile, rival: Explanation | undefined): Verdict | undefined {
@@ -81,7 +83,7 @@ export function otherWorkweek(file: CaseFile, rival: Explanation | undefined): V
     starts.filter(({ date }) => modulo(dayOf(date) - workweekAnchor, workweekDays) !== 0),
     (workweekStart) => ({ ...input, log: withTerms(input.log, { workweekStart }) }),
     rival,
-    1,
+    rival?.mistakes === 0 ? 1 : -WORTH_A_QUESTION,
   );
   return start && cannotTell(file, { cause: 'otherWorkweek', start }, { code: 'workweek', start });
 }

@@ -36,6 +36,7 @@ export type Reason =
   /** `otherRates`: the week's several rates were not averaged. */
   | { cause: 'overtimeOnBaseRate'; leftOut: 'differentials' | 'bonus' | 'otherRates' }
   | { cause: 'wrongRate'; expected: Decimal; paid: Decimal }
+  /** With no `differentials`, it is the meal premium that is missing. */
   | { cause: 'differentialMissing'; differentials: Differential[] }
   | {
       cause:

@@ -12,6 +12,8 @@ export interface Noise {
   step: number;
   /** The part of a minute that a cause takes and the engine cannot. An exact fit must show just that. */
   remainder?: number;
+  /** The cause already supposes a slip, so no fit of it is exact. */
+  isAssumed?: boolean;
 }
 
 export const NOISE_MINUTES_PER_SHIFT = 3;
@@ -25,6 +27,9 @@ export const clockNoise = (shiftCount: number): Noise => ({
   reach: NOISE_MINUTES_PER_SHIFT * shiftCount + 1,
   step: 1,
 });
+
+/** How far some minutes are from a whole number of steps. */
+export const offStep = (minutes: number, step: number): number => Math.abs(minutes - Math.round(minutes / step) * step);
 
 export interface Rounding {
   step: number;

@@ -39,14 +39,23 @@ function withLeaveApart(reading: Reading, estimate: Payroll): Reading[] {
   ];
 }
 
-/** What the printed rates say of the layout, if anything. Half of a tipped worker's rate can exceed the cash wage. */
-function ratesShowHalfTime(stub: Stub, estimate: Payroll): boolean | undefined {
+/** Whether the money is about what the hours come to when none of them is counted twice. */
+function paysWholeOvertime({ minutes, pay }: Stub, estimate: Payroll): boolean {
+  const weighted = ({ regular, overtime, double }: Stub['minutes']) =>
+    Number(regular) + 1.5 * Number(overtime) + 2 * Number(double);
+  const paidFor =
+    (weighted(estimate.minutes) * Number(pay.sub(estimate.pay.other))) / Number(estimate.gross.sub(estimate.pay.other));
+  return Math.abs(paidFor - weighted(minutes)) < (Number(minutes.overtime) + Number(minutes.double)) / 10;
+}
+
+/** What the rates or the money say of the layout, if anything. A tipped worker's half time can exceed the cash wage. */
+function showsHalfTime(stub: Stub, estimate: Payroll): boolean | undefined {
   const overtime = stub.earnings.find(({ kind }) => kind === 'overtime')?.rate?.valueOf();
   const regular = printedRates(stub);
-  if (overtime === undefined || regular.length === 0) return undefined;
+  if (overtime === undefined || regular.length === 0) return paysWholeOvertime(stub, estimate) ? false : undefined;
   if (overtime < Math.min(...regular) * 0.75) return true;
   const isTipped = estimate.shifts.some(({ tipCredit }) => tipCredit !== null);
-  return overtime >= Math.max(...regular) && !isTipped ? false : undefined;
+  return overtime > Math.max(...regular) * 1.4 && !isTipped ? false : undefined;
 }
 
 /** Every way that the stub can be read, the nearest to the log's hours first. */
@@ -58,7 +67,7 @@ export function readingsOf(stub: Stub, estimate: Payroll): [Reading, ...Reading[
     minutes: { regular, overtime: overtime ?? 0, double: double ?? 0 },
   };
   const halfTime = asHalfTime(plain);
-  const isHalfTime = halfTime.length > 0 && ratesShowHalfTime(stub, estimate);
+  const isHalfTime = halfTime.length > 0 && showsHalfTime(stub, estimate);
   const readings = [...(isHalfTime === true ? [] : [plain]), ...(isHalfTime === false ? [] : halfTime)];
   readings.push(...readings.flatMap((reading) => withLeaveApart(reading, estimate)));
   if (double === null && estimate.minutes.double > 0)

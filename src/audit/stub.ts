@@ -1,7 +1,7 @@
 import { exactHours, type Hours } from '../model/hours';
 import { addUp, groupBy } from '../model/lists';
 import { exact, sum, ZERO, type Money } from '../model/money';
-import { OTHER_PAY_KINDS, otherPayAmount, type OtherPay, type OtherPayKind } from '../model/other-pay';
+import { OTHER_PAY_KINDS, otherPayAmount, raisesOvertime, type OtherPay, type OtherPayKind } from '../model/other-pay';
 import type { Paystub, StubLine, StubLineKind } from '../model/paystub';
 import { BANDS, type Band } from '../pay/line';
 import type { PayRow } from '../pay/totals';
@@ -126,6 +126,24 @@ export function readStubs(
     otherPaid,
     setAside,
     linesMissBy: sum(parts.map(({ missBy }) => missBy)),
+  };
+}
+
+/** Unlogged pay that makes up the estimate to within two cents is the same money under another name. */
+export function withMisnamedPay(stub: Stub, estimate: Money): Stub {
+  const { pay, rows, setAside, otherPaid } = stub;
+  // Payroll may add a bonus's overtime to the bonus, or call a premium "other".
+  const couldHoldIt = (kind: SetAside['kind']) =>
+    kind === 'other' || (kind !== 'backPay' && raisesOvertime(kind) && otherPaid.has(kind));
+  const misnamed = setAside.find(
+    ({ kind, amount }) => couldHoldIt(kind) && pay.add(amount).sub(estimate).abs().lte('0.02'),
+  );
+  if (!misnamed) return stub;
+  return {
+    ...stub,
+    pay: pay.add(misnamed.amount),
+    rows: rows && { ...rows, other: rows.other.add(misnamed.amount) },
+    setAside: setAside.filter((other) => other !== misnamed),
   };
 }
 

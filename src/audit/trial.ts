@@ -20,6 +20,8 @@ export interface Trial {
 
 export const isMistake = ({ cause }: Reason): boolean => OUTCOME_OF[cause] === 'worthAsking';
 
+export const mistakesIn = ({ steps }: Trial): Step[] => steps.filter(({ suspect }) => isMistake(suspect.reason));
+
 export const isLongShot = ({ steps }: Trial): boolean =>
   steps.some(({ suspect }) => (suspect.rarity ?? 0) >= LONG_SHOT);
 
@@ -29,6 +31,7 @@ export const untried = (payroll: Payroll): Trial => ({ payroll, steps: [], noise
 export function tryOut({ payroll: before, steps, noise }: Trial, suspect: Suspect & Partial<TimeSuspect>): Trial[] {
   const after = payrollOf(suspect.alter?.(before.log) ?? before.log, before.period, suspect.run ?? before.run);
   if (isMistake(suspect.reason) && after.gross.gte(before.gross)) return [];
+  if (suspect.shows?.(before, after) === false) return [];
   return [{ payroll: after, steps: [...steps, { suspect, before, after }], noise: suspect.noise ?? noise }];
 }
 

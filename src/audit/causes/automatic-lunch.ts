@@ -9,7 +9,7 @@ const LUNCHES = [
 ];
 
 /** The lengths, in minutes, from which time clocks are commonly set to deduct a lunch. */
-const LONG_FROM = [361, 360, 301, 300, 241, 420, 480, 481];
+const LONG_FROM = [361, 360, 301, 300, 241, 480, 481];
 
 const breakMinutes = ({ breaks }: Shift): number => addUp(breaks, breakLength);
 
@@ -35,6 +35,8 @@ export const automaticLunch: TimeCause = ({ shifts }) => {
   const limits = [...groupBy(LONG_FROM, (limit) => lengths.filter((length) => length >= limit).length).values()];
   const automatic = limits.flatMap(([limit], index) => {
     const isLong = (shift: Shift) => elapsedMinutes(shift) >= limit;
+    // A line drawn around a shift or two would explain any missing hour.
+    if (index > 0 && shifts.filter(isLong).length < 3) return [];
     const unusual = index === 0 ? 0 : 2;
     return LUNCHES.flatMap(({ each, rarity }) => [
       deducting(each, rarity + unusual, (shift) => shift.breaks.length === 0 && isLong(shift)),

@@ -17,6 +17,8 @@ export function overtimeWhere({ hours }: Payroll, concerns: (line: PayLine) => b
   return { concerns, shifts: shiftsOf(weeksOf(hours.filter(concerns)).flatMap(({ lines }) => lines)) };
 }
 
+const hasLessOvertime = (before: Payroll, after: Payroll): boolean => after.minutes.regular > before.minutes.regular;
+
 const isWeekly = (line: PayLine): boolean => isPastLimit(line) && line.limit === 'weekly';
 
 /** No extra, in one workweek or in all. The hours go among the regular ones, unless the stub prints them apart. */
@@ -51,6 +53,7 @@ export const weeksAveraged: PayCause = (payroll) => {
   const averaged = (change: Partial<JobTerms>, week?: Workweek): Suspect => ({
     ...overtimeWhere(payroll, isWeekly),
     reason: { cause: 'weeksAveraged' },
+    shows: hasLessOvertime,
     alter: (log) => withTerms(log, change, week),
   });
   const excused = weeksOf(hours)
@@ -74,6 +77,7 @@ export const rolesCountedApart: PayCause = (payroll) => {
     {
       ...concerned,
       reason: { cause: 'rolesCountedApart' },
+      shows: hasLessOvertime,
       run: (log) =>
         [...groupBy(log.shifts, ({ roleId }) => roleId).values()].flatMap((shifts, index) =>
           payroll.run({ ...log, shifts, otherPay: index === 0 ? log.otherPay : [] }),
@@ -85,7 +89,10 @@ export const rolesCountedApart: PayCause = (payroll) => {
 export const doubleTimeAsOvertime: PayCause = (payroll, { reading }) => {
   const double = payroll.hours.find(({ kind }) => kind === 'double');
   if (!double) return [];
-  const asOvertime = (line: PayLine): PayLine => (line.kind === 'double' ? { ...line, kind: 'overtime' } : line);
+  function asOvertime(line: PayLine): PayLine {
+    if (line.kind === 'bonus' && line.raises === 'double') return { ...line, raises: 'overtime' };
+    return line.kind === 'double' ? { ...line, kind: 'overtime' } : line;
+  }
   return [
     {
       ...overtimeWhere(payroll, ({ kind }) => kind === 'double'),

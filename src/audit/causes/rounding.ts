@@ -6,11 +6,11 @@ import { roundingNoise, type Rounding } from '../noise';
 import type { Payroll } from '../payroll';
 import { movedPunch, withShifts, withTerms, type TimeCause } from './suspect';
 
-/** The quarter hour is by far the most used. */
-const STEPS: { step: RoundingMinutes; rarity: number }[] = [
-  { step: 15, rarity: 1 },
-  { step: 6, rarity: 2 },
-  { step: 5, rarity: 2 },
+/** The quarter hour is the usual step. Even rounding to it can look like one-way rounding to a finer one. */
+const RARITIES: { step: RoundingMinutes; even: number; oneWay: number }[] = [
+  { step: 15, even: 2, oneWay: 0.5 },
+  { step: 6, even: 3, oneWay: 2.5 },
+  { step: 5, even: 3, oneWay: 2.5 },
 ];
 
 function toNearest(step: number): Rounding {
@@ -40,7 +40,7 @@ function effectOf(rounding: Rounding, { shifts, hours }: Payroll) {
 }
 
 export const evenRounding: TimeCause = (payroll) =>
-  STEPS.flatMap(({ step, rarity }) => {
+  RARITIES.flatMap(({ step, even: rarity }) => {
     const effect = effectOf(toNearest(step), payroll);
     if (effect.shifts.length === 0) return [];
     return {
@@ -52,7 +52,7 @@ export const evenRounding: TimeCause = (payroll) =>
   });
 
 export const oneWayRounding: TimeCause = (payroll) =>
-  STEPS.flatMap(({ step, rarity }) => {
+  RARITIES.flatMap(({ step, oneWay: rarity }) => {
     const rounding = inward(step);
     const effect = effectOf(rounding, payroll);
     // Times logged on the step show no loss, and slips alone would then explain any round shortfall.

@@ -22,6 +22,8 @@ export interface Suspect {
   concerns?: (line: PayLine) => boolean;
   alter?: (log: Log) => Log;
   run?: Run;
+  /** Whether the change did what the cause says, and did not just move a regular rate. */
+  shows?: (before: Payroll, after: Payroll) => boolean;
   /** How unlikely this form of its cause is, as the negative logarithm of a probability. */
   rarity?: number;
 }
