@@ -4,6 +4,7 @@ import { use, Suspense } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { App } from '../src/screens/app/app';
 import { openStore } from '../src/store/store';
+import { WIDEST } from '../src/ui/theme';
 import { browserDevice } from './browser-device';
 import { withFaults } from './faults';
 
@@ -37,7 +38,7 @@ function Phone() {
 
 const styles = StyleSheet.create({
   desk: { flex: 1, alignItems: 'center', backgroundColor: '#2A2F3A' },
-  phone: { flex: 1, width: '100%', maxWidth: 440 },
+  phone: { flex: 1, width: '100%', maxWidth: WIDEST },
   message: { padding: 24, color: 'white', fontSize: 17 },
 });
 

@@ -5,20 +5,20 @@ import type { Comparison } from '../src/model/comparison';
 import { changeTerms } from '../src/model/dated';
 import type { Differential, DifferentialTerms } from '../src/model/differential';
 import { newJob } from '../src/model/job';
+import { addUp, groupBy } from '../src/model/lists';
 import { exact, sum, toDecimal } from '../src/model/money';
 import { newOtherPay } from '../src/model/other-pay';
 import { periodsIn } from '../src/model/pay-period';
-import type { StubLine } from '../src/model/paystub';
 import { instantOf, wallTimeAt } from '../src/model/punch';
 import { NO_RECORDS, type Records } from '../src/model/records';
 import { newRole } from '../src/model/role';
 import { DEFAULT_SETTINGS } from '../src/model/settings';
 import type { Shift } from '../src/model/shift';
 import { offsetAt, punchAt, type Zone } from '../src/model/zone';
-import type { PayLine } from '../src/pay/line';
+import { hourlyOf, type PayLine } from '../src/pay/line';
 import { price } from '../src/pay/price';
 import { termsOfRuleSet } from '../src/pay/rule-sets';
-import { datedWithin, PAY_ROWS, totalsOf } from '../src/pay/totals';
+import { datedWithin, rowOf, totalsOf } from '../src/pay/totals';
 
 /** A fortnight of a nursing assistant's rota: N is a night, D a day, and C a day at the desk. */
 const ROTA = 'NNN.N..D.C.DD.';
@@ -30,21 +30,21 @@ export function differential(name: string, terms: Partial<DifferentialTerms> & {
   return { id: name.toLowerCase(), jobId: 'job', name, terms: [dated], archivedAt: null };
 }
 
+const rateOf = (line: PayLine) => ('minutes' in line ? toDecimal(hourlyOf(line), 4) : null);
+
 /** A period's comparison, with a stub that pays these lines. */
 export function comparisonPaying(paidLines: PayLine[], period: DateRange, earnedLines: PayLine[]): Comparison {
-  const paid = totalsOf(datedWithin(paidLines, period));
-  const lines = PAY_ROWS.filter((row) => paid.pay[row].gt(0)).map((row): StubLine & { amount: string } => {
-    const amount = toDecimal(paid.pay[row], 2);
-    if (row === 'premium' || row === 'other')
-      return { kind: row === 'other' ? 'leave' : row, label: '', hours: null, rate: null, amount };
-    const minutes = paid.minutes[row];
+  const alike = groupBy(datedWithin(paidLines, period), (line) => `${rowOf(line)} ${rateOf(line) ?? ''}`);
+  const lines = [...alike.values()].map((same) => {
+    const [row, rate] = [rowOf(same[0]), rateOf(same[0])];
+    const hours = rate && (addUp(same, (line) => ('minutes' in line ? line.minutes : 0)) / 60).toFixed(2);
     return {
-      kind: row,
+      kind: row === 'other' ? 'leave' : row,
       label: '',
-      hours: (minutes / 60).toFixed(2),
-      rate: toDecimal(paid.pay[row].mul(60, minutes), 2),
-      amount,
-    };
+      hours,
+      rate,
+      amount: toDecimal(totalsOf(same).gross, 2),
+    } as const;
   });
   const gross = toDecimal(sum(lines.map(({ amount }) => exact(amount))), 2);
   return {
@@ -101,7 +101,7 @@ export function sampleRecords(today: IsoDate, zone: Zone): Records {
       breaks: [{ start: after(300), end: after(330) }],
     };
     const stamper = { newId: () => `shift-${date}`, now: new Date(instantOf(times.end) * 60_000).toISOString() };
-    const note = (late > 0 && NOTES[late % NOTES.length]) || '';
+    const note = late > 0 ? (NOTES[late % NOTES.length] ?? '') : '';
     return [{ ...shiftIn(turn === 'C' ? clerk : aide, times, stamper), origin: late > 0 ? 'clocked' : 'typed', note }];
   });
   const leave = { kind: 'leave', hours: '8', roleId: aide.id, rate: '22.50' } as const;

@@ -28,7 +28,8 @@ function compare(estimate: Fraction, stub: Fraction) {
 /** A band's hours as typed, or else as its earnings lines give them. */
 const hoursOn = (stub: Paystub, band: Band): Fraction[] => {
   const typed = stub[`${band}Hours`];
-  const printed = typed === null ? stub.lines.flatMap((line) => (line.kind === band && line.hours) || []) : [typed];
+  const printed =
+    typed === null ? stub.lines.filter(({ kind }) => kind === band).flatMap(({ hours }) => hours ?? []) : [typed];
   return printed.map(exactHours);
 };
 

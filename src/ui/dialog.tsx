@@ -6,7 +6,7 @@ import { IconButton } from './button';
 import { Fill } from './layout';
 import { PressedContext } from './press';
 import { Text } from './text';
-import { LIFTED, RADIUS, space, useColours } from './theme';
+import { LIFTED, RADIUS, space, useColours, WIDEST } from './theme';
 
 type Close<Answer> = (answer?: Answer) => void;
 
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 440,
+    maxWidth: WIDEST,
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS * 2,
     borderTopRightRadius: RADIUS * 2,

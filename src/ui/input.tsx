@@ -62,7 +62,7 @@ export function Input({
           aria-invalid={Boolean(error)}
           aria-describedby={(error ?? hint) ? remarkId : undefined}
           autoComplete="off"
-          selectTextOnFocus={keypad !== 'text'}
+          selectTextOnFocus={keypad !== 'text' && !focused && props.value !== ''}
           placeholderTextColor={colours.muted}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {

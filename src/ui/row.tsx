@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.m,
     borderTopWidth: 1,
   },
-  body: { gap: space.s },
+  body: { gap: 6 },
   ends: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m },
   value: { marginLeft: 'auto', maxWidth: '100%' },
 });

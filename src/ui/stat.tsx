@@ -4,7 +4,7 @@ import { Icon } from './icon';
 import { Inline } from './layout';
 import { Press, type Action } from './press';
 import { Text } from './text';
-import { space } from './theme';
+import { space, TARGET } from './theme';
 
 interface StatProps {
   label: string;
@@ -12,28 +12,36 @@ interface StatProps {
   value?: string;
   /** The one figure that the panel is there for. */
   lead?: 'figure' | 'title';
+  /** It shows a choice that a tap changes. */
+  choice?: boolean;
   onPress?: Action;
 }
 
 /** A figure on a `Headline` panel. */
-export function Stat({ label, value = '–', lead, onPress }: StatProps) {
+export function Stat({ label, value = '–', lead, choice, onPress }: StatProps) {
   const content = (
     <>
       <Inline gap="xs">
         <Text kind="small" colour="onHeadlineMuted">
           {label}
         </Text>
-        {lead && onPress && <Icon name="chevron-forward" colour="onHeadlineMuted" size={14} />}
+        {(lead ?? choice) && onPress && <Icon name="chevron-forward" colour="onHeadlineMuted" size={14} />}
       </Inline>
-      <Text kind={lead ?? 'heading'} colour="onHeadline">
-        {value}
-      </Text>
+      {lead === 'figure' ? (
+        <Figure>{value}</Figure>
+      ) : (
+        <Text kind={lead ?? 'heading'} colour="onHeadline">
+          {value}
+        </Text>
+      )}
     </>
   );
   return onPress ? (
-    <Press onPress={onPress}>{content}</Press>
+    <Press onPress={onPress} style={styles.stat}>
+      {content}
+    </Press>
   ) : (
-    <View accessible style={styles.still}>
+    <View accessible style={styles.stat}>
       {content}
     </View>
   );
@@ -47,6 +55,6 @@ export const Stats = ({ children }: { children: ReactNode }) => (
 );
 
 const styles = StyleSheet.create({
-  still: { minHeight: 48 },
+  stat: { minHeight: TARGET, maxWidth: '100%' },
   stats: { paddingTop: space.m, marginBottom: -space.xs, borderTopWidth: 1, borderColor: 'rgba(255, 255, 255, 0.22)' },
 });

@@ -55,6 +55,8 @@ export type Tone = 'accent' | 'good' | 'warning' | 'danger';
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = 6;
 export const TARGET = 48;
+/** The widest phone. */
+export const WIDEST = 440;
 export const LIFTED = '0 4px 16px rgba(12, 16, 28, 0.28)';
 
 export const ThemeContext = createContext(light);

@@ -75,10 +75,10 @@ function numberFormats(tag: string) {
 }
 
 function dateFormats(tag: string) {
-  function ofDate(options: Intl.DateTimeFormatOptions) {
+  function ofDate(options: Intl.DateTimeFormatOptions, locale = tag) {
     let formatter: Intl.DateTimeFormat | undefined;
     const ofDay = remembering((day: number) => {
-      formatter ??= new Intl.DateTimeFormat(tag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+      formatter ??= new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
       return formatter.format(day * MINUTES_PER_DAY * 60_000);
     });
     // A punch will do for the date.
@@ -87,7 +87,8 @@ function dateFormats(tag: string) {
 
   const monthDay = ofDate({ month: 'short', day: 'numeric' });
   const date = ofDate({ year: 'numeric', month: 'short', day: 'numeric' });
-  const typedDate = ofDate({ year: 'numeric', month: 'numeric', day: 'numeric' });
+  // Dates are copied from paystubs, which in the US put the month first whatever the worker's language.
+  const typedDate = ofDate({ year: 'numeric', month: 'numeric', day: 'numeric' }, tag.endsWith('-US') ? 'en-US' : tag);
   const names = {
     long: ofDate({ weekday: 'long' }),
     short: ofDate({ weekday: 'short' }),
@@ -112,7 +113,7 @@ function dateFormats(tag: string) {
     weekday: (weekday: Weekday, width: keyof typeof names = 'short') => names[width](addDays(A_SUNDAY, weekday)),
     /** `Jan 4 – Jan 10, 2027` */
     range: ({ from, to }: DateRange) =>
-      `${(from.slice(0, 4) === to.slice(0, 4) ? monthDay : date)(from)} – ${date(to)}`,
+      from === to ? date(to) : `${(from.slice(0, 4) === to.slice(0, 4) ? monthDay : date)(from)} – ${date(to)}`,
   };
 }
 

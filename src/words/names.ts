@@ -3,11 +3,12 @@ import { dayOf, weekdayOf, type IsoDate, type Weekday } from '../model/calendar'
 import type { DifferentialTerms } from '../model/differential';
 import type { Id, Timestamp } from '../model/fields';
 import type { Job, JobTerms } from '../model/job';
+import { addUp } from '../model/lists';
 import type { StubLineKind } from '../model/paystub';
 import { clockTimeOf, punchTime, type ClockTime, type WallTime } from '../model/punch';
 import type { Role, RolePay } from '../model/role';
 import { jobOf, roleOf, type Setup } from '../model/setup';
-import { isTimed, type Break, type Span } from '../model/shift';
+import { breakLength, isTimed, type Break, type Span } from '../model/shift';
 import { dateAt, type Zone } from '../model/zone';
 import { RULE_SETS } from '../pay/rule-sets';
 import type { Words } from './words';
@@ -64,7 +65,7 @@ export const workweekLabel = ({ workweekStart, ruleSet }: JobTerms, words: Words
 export const patternLabel = ({ shift, role }: Pattern, setup: Setup, words: Words): string =>
   dotted(
     roleLabel(role, setup, words),
-    shift.breaks.length > 0 && words.t('shifts.break', { breaks: breaksLabel(shift.breaks, words) }),
+    shift.breaks.length > 0 && words.t('shifts.break', { breaks: words.duration(addUp(shift.breaks, breakLength)) }),
     ...setup.differentials.map(({ id, name }) => shift.differentialsOn.includes(id) && name),
     ...setup.differentials.map(
       ({ id, name }) => shift.differentialsOff.includes(id) && words.t('shifts.without', { name }),

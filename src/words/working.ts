@@ -26,11 +26,12 @@ export interface Working {
   amount: Money;
 }
 
-/** `7.50 h (7 h 30 min) × 20.00` */
-function product(minutes: number, hourly: Money, words: Words): string {
-  const hours = minutes % 60 === 0 ? words.hours(minutes) : `${words.exactHours(minutes)} (${words.duration(minutes)})`;
-  return `${hours} × ${words.rate(hourly)}`;
-}
+/** `7.50 h (7 h 30 min)` */
+export const bothWays = (minutes: number, words: Words): string =>
+  minutes % 60 === 0 ? words.hours(minutes) : `${words.exactHours(minutes)} (${words.duration(minutes)})`;
+
+const product = (minutes: number, hourly: Money, words: Words): string =>
+  `${bothWays(minutes, words)} × ${words.rate(hourly)}`;
 
 function limitPassed({ kind, limit, rules, week }: HoursLine, words: Words): string {
   const { t } = words;

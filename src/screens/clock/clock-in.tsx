@@ -28,6 +28,7 @@ export function ClockIn({ likely }: { likely: Role }) {
           <Stat
             label={t(chooseRole ? 'clock.changeRole' : 'clock.off')}
             value={roleLabel(role, setup, words)}
+            choice
             onPress={chooseRole}
           />
         </Fill>

@@ -67,7 +67,7 @@ export function RunningClock({ clock }: { clock: Clock }) {
     : t('clock.since', since(clock.start));
   return (
     <Headline>
-      <Stat label={status} value={roleName(setup, clock, words)} onPress={chooseRole} />
+      <Stat label={status} value={roleName(setup, clock, words)} choice onPress={chooseRole} />
       {isForgotten ? (
         <Text colour="onHeadline">{t('clock.forgotten')}</Text>
       ) : (

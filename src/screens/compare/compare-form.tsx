@@ -8,6 +8,7 @@ import type { Comparison } from '../../model/comparison';
 import { isSame } from '../../model/dated';
 import { exact, toAmount } from '../../model/money';
 import { periodOf } from '../../model/range';
+import { Button } from '../../ui/button';
 import { Rows } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
@@ -123,18 +124,17 @@ export function CompareForm({ payroll, comparisons, onMove }: Props) {
                 onAnswer={(code, answer) => form.setValue(`answers.${code}`, answer, EDITED)}
               />
             )}
+            {shortfallOf(verdict.audit).gt(0) && (
+              <Button
+                icon="chatbox-outline"
+                label={t('message.title')}
+                onPress={saveThen(() => routes.navigate('Message', { period }))}
+              />
+            )}
           </AuditSection>
         </>
       )}
       <Rows>
-        {verdict && shortfallOf(verdict.audit).gt(0) && (
-          <Row
-            tone="accent"
-            icon="chatbox-outline"
-            title={t('message.title')}
-            onPress={saveThen(() => routes.navigate('Message', { period }))}
-          />
-        )}
         {verdict && (
           <Row
             icon="document-text-outline"

@@ -8,7 +8,7 @@ import { SideBySide } from '../forms/field-groups';
 import { TextField } from '../forms/fields';
 import { PunchField, type ShiftTextForm } from './time-fields';
 
-const USUAL_MINUTES = [15, 30, 45, 60];
+const USUAL_MINUTES = [15, 30, 60];
 
 export function BreakFields({ form: { control } }: { form: ShiftTextForm }) {
   const { t } = useWords();

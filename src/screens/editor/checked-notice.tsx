@@ -8,6 +8,7 @@ import { checkedSentence, watchChecked } from './use-checked-periods';
 export function CheckedNotice({ shift }: { shift: Shift }) {
   const store = useStore();
   const words = useWords();
-  const comparison = useLive(useMemo(() => watchChecked(store, [shift]), [store, shift]))?.[0];
+  const checked = useMemo(() => watchChecked(store, [shift]), [store, shift]);
+  const comparison = useLive(checked)?.[0];
   return comparison && <Notice tone="warning" text={checkedSentence([comparison], words)} />;
 }

@@ -25,7 +25,7 @@ export function DestinationCard({
   const roles = ofJob(setup.roles, jobOf(setup, destination)).filter((role) => !role.archived || role.id === roleId);
 
   const change = (part: Partial<Destination>) => onChange({ ...destination, ...part });
-  const needed = (title: string, value: string | null) => ({
+  const needed = (title: string, value: string) => ({
     title,
     value: value || t('import.needed'),
     tone: value ? undefined : ('warning' as const),
@@ -60,7 +60,7 @@ export function DestinationCard({
             onSave={(typed) => change({ name: typed })}
           />
           <ValueRow
-            row={needed(t('role.rate'), rate && words.rate(rate))}
+            row={needed(t('role.rate'), rate ? words.rate(rate) : '')}
             keypad="decimal"
             text={words.typedNumber(rate)}
             schema={field.rate}

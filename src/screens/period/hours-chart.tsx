@@ -45,15 +45,20 @@ export function HoursChart({ period, pay }: PeriodProps) {
                   return (
                     <Press
                       key={index}
-                      aria-label={`${words.day(date)}: ${words.hours(minutes)}`}
+
                       onPress={() => showWorking(words.day(date), lines)}
                       style={styles.day}
                     >
-                      <Text kind="tiny">{words.shortHours(minutes, 2)}</Text>
+                      <Text
+                        kind="tiny"
+                        colour="muted"
+                        align="center"
+                      >{`${words.weekday(index + 1)}\n${partsOf(date).day}`}</Text>
                       <Column value={minutes} max={longest} colour={isWithin(date, period) ? undefined : outline} />
-                      <Text kind="tiny" colour="muted" align="center">
-                        {`${words.weekday(index + 1)}\n${partsOf(date).day}`}
-                      </Text>
+                      <Text
+                        kind="tiny"
+                        colour={minutes > 0 ? 'text' : 'muted'}
+                      >{`${words.shortHours(minutes, 2)} h`}</Text>
                     </Press>
                   );
                 })}
@@ -68,5 +73,11 @@ export function HoursChart({ period, pay }: PeriodProps) {
 
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.xs, paddingBottom: space.m },
-  day: { minWidth: '14.28%', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs, paddingHorizontal: 2 },
+  day: {
+    minWidth: '14.28%',
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 2,
+  },
 });

@@ -6,6 +6,7 @@ import { ofJob } from '../../model/setup';
 import { Rows } from '../../ui/layout';
 import { TONE_ICONS } from '../../ui/notice';
 import { Row } from '../../ui/row';
+import { Small } from '../../ui/text';
 import { useRoutes } from '../app/routes';
 import { useSetup, useWords } from '../app/session';
 import { usePayrollPeriod } from '../compare/use-payroll-period';
@@ -24,17 +25,20 @@ function SavedComparison({ comparison }: { comparison: Comparison }) {
         icon={TONE_ICONS[verdict?.tone ?? 'accent']}
         tone={verdict?.tone}
         title={verdict?.label ?? words.t('compare.title')}
-        detail={words.t('period.stubFor', { period: words.range(period) })}
+
         value={verdict && words.difference(verdict.difference, currency)}
         onPress={() => routes.navigate('Compare', { period })}
-      />
+      >
+        <Small>{words.t('period.stubFor', { period: words.range(period) })}</Small>
+      </Row>
     </Rows>
   );
 }
 
 export function SavedComparisons({ period }: { period: DateRange }) {
   const { store, setup } = useBooks();
-  const comparisons = useLive(useMemo(() => store.comparisonsTouching(period), [store, period])) ?? [];
+  const touching = useMemo(() => store.comparisonsTouching(period), [store, period]);
+  const comparisons = useLive(touching) ?? [];
   return ofJob(comparisons, setup.job)
     .filter((comparison) => touches(periodOf(comparison), period))
     .map((comparison) => <SavedComparison key={comparison.id} comparison={comparison} />);

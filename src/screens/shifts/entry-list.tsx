@@ -71,7 +71,7 @@ export function EntryList({ items, onEndReached, children }: Props) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: space.l, paddingBottom: FLOATING_ROOM },
+  content: { paddingLeft: space.l, paddingRight: space.l, paddingBottom: FLOATING_ROOM },
   week: { paddingTop: space.xl, paddingBottom: space.s },
   entry: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
   first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },

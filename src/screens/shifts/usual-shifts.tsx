@@ -49,7 +49,7 @@ export function UsualShifts({ recent }: { recent: readonly Shift[] }) {
           const times = spanLabel(pattern.shift, words);
           const detail = patternLabel(pattern, setup, words);
           return (
-            <Inline key={times + detail}>
+            <Inline key={pattern.shift.id}>
               <Fill atLeast={150}>
                 <Text kind="strong">{times}</Text>
                 <Small>{detail}</Small>

@@ -41,7 +41,7 @@ export function TimecardDays({ payroll: { log, period }, timecard, onChange }: P
 
   /** Changes, adds or removes the employer's side of one shift. */
   function edit(pair?: ComparedShift) {
-    const others = pairs.flatMap((other) => (other !== pair && other.entry) || []);
+    const others = pairs.filter((other) => other !== pair).flatMap(({ entry }) => entry ?? []);
     return open(t('timecard.employer'), (close) => (
       <EntryForm
         times={pair && (pair.entry ?? timesOf(pair))}

@@ -6,7 +6,7 @@ import { PAY_ROWS, rowOf, totalsOf } from '../../pay/totals';
 import { Card, Rows, Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Small, Text } from '../../ui/text';
-import { regularRateSteps, regularRateWeeks, workingOf } from '../../words/working';
+import { bothWays, regularRateSteps, regularRateWeeks, workingOf } from '../../words/working';
 import { useSetup, useWords } from '../app/session';
 import { RoundingRow } from './rounding-row';
 
@@ -47,7 +47,7 @@ function Working({ lines, job: { currency } }: { lines: readonly PayLine[]; job:
         <Row
           total
           title={t('pay.total')}
-          detail={netMinutes > 0 ? `${words.hours(netMinutes)} (${words.duration(netMinutes)})` : undefined}
+          detail={netMinutes > 0 ? bothWays(netMinutes, words) : undefined}
           value={words.amount(gross, currency)}
         />
       </Rows>

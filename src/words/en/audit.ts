@@ -48,7 +48,7 @@ export const audit = {
     verdict: {
       matches: 'The stub agrees with what you logged.',
       ordinaryReason: 'The difference is consistent with {{causes}}. Like for like, it is {{amount}}.',
-      cannotTell: 'To be sure, first settle {{causes}}.',
+      cannotTell: 'The answer depends on {{causes}}.',
       worthAsking: 'The stub looks {{amount}} short, consistent with {{causes}}.',
       unexplained: 'The stub looks {{amount}} short, and no usual cause fits.',
     },

@@ -53,7 +53,7 @@ export const common = {
     amount: 'Enter an amount, such as 950.00.',
     positiveAmount: 'Enter an amount above 0, such as 150.00.',
     rate: 'Enter a rate above 0 and up to {{max}}, such as 20.50.',
-    percent: 'Enter a percent above 0 and up to 1,000, such as 10.',
+    percent: 'Enter a percent above 0 and up to 1000, such as 10.',
     date: 'Enter a date such as {{example}}, or use the calendar.',
     time: 'Enter a time such as 9, 1730 or 5:30p.',
     minutes: 'Enter whole minutes, such as 30.',

@@ -104,7 +104,7 @@ export const setup = {
     windowHint: 'Leave both times empty for the whole day. An end before the start is on the next day.',
     preview: 'For example, from {{opens}} to {{closes}}.',
     specialDay: 'Holiday or rest-day rate',
-    specialDayHint: 'Under most US rules, one that adds half your rate or more counts toward overtime.',
+    specialDayHint: 'Under most US rules, one that adds half your rate or more is credited against overtime pay.',
     archive: 'It stays on the shifts that have already started, and ends from now.',
     unarchive: 'It will apply again, also to the shifts since you archived it.',
   },

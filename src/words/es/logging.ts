@@ -38,7 +38,7 @@ export const logging: Translated<typeof english> = {
     in: 'Marcar entrada',
     out: 'Marcar salida',
     off: 'Fuera de turno',
-    changeRole: 'Toca para cambiar de puesto',
+    changeRole: 'Entrar como',
     since: 'En turno desde el {{day}}, {{time}}',
     onBreak: 'En descanso desde el {{day}}, {{time}}',
     startBreak: 'Descansar',
