@@ -60,9 +60,10 @@ export const shortfallOf = ({ outcome, findings, shortBy }: Audit): Money =>
 const backPayIn = ({ setAside }: Audit): Money =>
   sum(setAside.filter(({ kind }) => kind === 'backPay').map(({ amount }) => amount));
 
+/** Among equals, the oldest goes first. */
 const PRIORITY: FollowUp[] = ['asked', 'repaid', 'open', 'letGo'];
 
-/** Shares out back pay: to the period it was said to be for, then one short by just that much, then the oldest. */
+/** Shares out back pay: to the period it was said to be for, then one short by just that much, then by `PRIORITY`. */
 function repaidByBackPay(periods: readonly LedgerPeriod[]): Map<Comparison, Money> {
   const repaid = new Map<Comparison, Money>();
   let debts: { comparison: Comparison; left: Money }[] = [];
@@ -72,10 +73,8 @@ function repaidByBackPay(periods: readonly LedgerPeriod[]): Map<Comparison, Mone
     if (backPay.gt(0)) {
       const rank = ({ comparison, left }: (typeof debts)[number]) =>
         comparison.periodStart === checked.comparison.backPayFor
-          ? -2
-          : left.equals(backPay)
-            ? -1
-            : PRIORITY.indexOf(comparison.followUp);
+          ? -1
+          : PRIORITY.indexOf(comparison.followUp) + (left.equals(backPay) ? 0 : PRIORITY.length);
       for (const debt of [...debts].sort((a, b) => rank(a) - rank(b))) {
         const share = backPay.lt(debt.left) ? backPay : debt.left;
         repaid.set(debt.comparison, share.add(repaid.get(debt.comparison) ?? 0));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Inline } from './layout';
 import { Press, type Action } from './press';
-import { Text } from './text';
+import { Figure, Text } from './text';
 import { space, TARGET } from './theme';
 
 interface StatProps {

@@ -1,46 +1,26 @@
 import { useMemo, useState } from 'react';
-import { distinctUntilChanged, map, switchMap } from 'rxjs';
-import { addDays, ALL_DATES, weekOf } from '../../model/calendar';
+import { addDays, ALL_DATES } from '../../model/calendar';
 import { isWorked } from '../../pay/job-pay';
 import { Button } from '../../ui/button';
 import { useReader } from '../app/session';
-import { watchEntries } from '../data/load';
 import { useBooks, useLive } from '../data/use-live';
 import { EntryList } from './entry-list';
 import { FirstSteps } from './first-steps';
 import { entryItems, type EntryItem } from './items';
+import { RECENT, watchLatest } from './latest';
 import { Prompts } from './prompts';
 import { QuickLog } from './quick-log';
-import { RECENT, watchRecent } from './use-recent-shifts';
-
-/** Everything from the week of the `count`th latest shift onward. */
-function useLatestItems(count: number) {
-  const { store, setup } = useBooks();
-  const { today } = useReader();
-  const { jobs } = setup;
-  const loaded = useLive(
-    useMemo(
-      () =>
-        watchRecent(store, today, count).pipe(
-          map((recent) => recent[count - 1]),
-          map((oldest) => (oldest ? weekOf(oldest.start).from : ALL_DATES.from)),
-          distinctUntilChanged(),
-          map((from) => ({ ...ALL_DATES, from })),
-          switchMap((range) => watchEntries(store, jobs, range).pipe(map((entries) => ({ range, entries })))),
-        ),
-      [store, jobs, today, count],
-    ),
-  );
-  const items = useMemo(() => loaded && entryItems(setup, loaded.entries, loaded.range, 'date'), [setup, loaded]);
-  return { items, hasOlder: loaded?.range.from !== ALL_DATES.from };
-}
 
 /** The Shifts tab as it opens: the ways to log a shift, then the latest weeks. */
 export function LatestView() {
   const { words, today } = useReader();
   const [count, setCount] = useState(RECENT);
   const [showLater, setShowLater] = useState(false);
-  const { items, hasOlder } = useLatestItems(count);
+  const { store, setup } = useBooks();
+  const { jobs } = setup;
+  const loaded = useLive(useMemo(() => watchLatest(store, jobs, today, count), [store, jobs, today, count]));
+  const items = useMemo(() => loaded && entryItems(setup, loaded.entries, loaded.range, 'date'), [setup, loaded]);
+  const hasOlder = loaded?.range.from !== ALL_DATES.from;
 
   // A year of plans on top would bury this week.
   const shown = useMemo(() => {
