@@ -110,7 +110,7 @@ const SLIVER = 1e-6;
 
 function blocksOf(shifts: Worked[], books: Books): Block[] {
   const { law } = books;
-  const isPast = (minutes: number, hours = Infinity) => minutes + SLIVER >= hours * 60;
+  const isPast = (minutes: number, hours?: number) => hours !== undefined && minutes + SLIVER >= hours * 60;
   // Hundredths of an hour come to whole fifths of a minute.
   const part = books.misreadsMinutes === 'ofEachShift' ? 0.2 : 1;
   const blocks: Block[] = [];

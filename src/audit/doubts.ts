@@ -10,7 +10,7 @@ import { datedWithin } from '../pay/totals';
 import { caseFileOf, type CaseFile } from './case-file';
 import { withTerms } from './causes/suspect';
 import { explain } from './explain';
-import { byMerit, type Explanation } from './explanation';
+import type { Explanation } from './explanation';
 import { fitHours } from './fit-hours';
 import type { AuditInput } from './input';
 import { clockNoise } from './noise';
@@ -55,15 +55,14 @@ function bestChoice<Choice>(
   rival: Explanation | undefined,
   doubt: number,
 ): Choice | undefined {
-  const [best] = choices
-    .flatMap((choice) => {
-      const [fit] = explain(caseFileOf({ ...inputWith(choice), timecard: undefined }), ROUNDING_ALONE);
-      return fit?.fit.surplus.length === 0 ? { choice, fit } : [];
-    })
-    .sort((a, b) => byMerit(a.fit, b.fit));
-  if (!best || !rival) return best?.choice;
-  const { isSure, steps } = best.fit;
-  return (isSure && steps.length === 0) || best.fit.doubt + doubt < rival.doubt ? best.choice : undefined;
+  let best: Choice | undefined;
+  let leastDoubt = (rival?.doubt ?? Infinity) - doubt;
+  for (const choice of choices) {
+    const [found] = explain(caseFileOf({ ...inputWith(choice), timecard: undefined }), ROUNDING_ALONE);
+    if (found?.isSure && found.steps.length === 0) return choice;
+    if (found?.fit.surplus.length === 0 && found.doubt < leastDoubt) [best, leastDoubt] = [choice, found.doubt];
+  }
+  return best;
 }
 
 export function otherWorkweek(file: CaseFile, rival: Explanation | undefined): Verdict | undefined {

@@ -4,7 +4,7 @@ import { BANDS, isShiftLine, type Band } from '../pay/line';
 import { rowOf } from '../pay/totals';
 import { offStep, surpriseAt, type Noise } from './noise';
 import { shiftsOf, type Payroll } from './payroll';
-import { minutesOver, type Reading } from './reading';
+import { minutesOver, netMinutesOver, type Reading } from './reading';
 
 /** Hours printed to two decimals are within this many minutes of the truth. */
 export const PRINTING_MINUTES = 0.301;
@@ -52,7 +52,6 @@ function shiftsFeeding({ hours, period }: Payroll): Record<Band, number> {
 
 /** Lines that rounding would have left in whole steps, and that are not. */
 function linesOutOfStep({ earnings }: Reading, { lines }: Payroll, step: number): number {
-  if (step === 1) return 0;
   const uneven = new Set<string>(lines.filter((line) => isShiftLine(line) && line.minutes % step !== 0).map(rowOf));
   const even = earnings.filter(({ kind }) => [...BANDS, 'premium'].includes(kind) && !uneven.has(kind));
   return even.filter(({ minutes }) => offStep(minutes ?? 0, step) > PRINTING_MINUTES).length;
@@ -70,5 +69,8 @@ export function surpriseAtBands(reading: Reading, payroll: Payroll, noise: Noise
     const off = minutesOver(reading, payroll, band) - (noise.mean * feeding[band]) / shifts;
     return feeding[band] === 0 && Math.abs(off) < 1 ? 0 : surpriseAt(off, { ...noise, deviation });
   });
-  return atBands + SURPRISE_OUT_OF_STEP * linesOutOfStep(reading, payroll, noise.step);
+  if (!noise.chanceOf) return atBands;
+  const over = netMinutesOver(reading, payroll);
+  const atSplit = Math.max(0, atBands - surpriseAt(over - noise.mean, noise));
+  return atSplit - Math.log(noise.chanceOf(over)) + SURPRISE_OUT_OF_STEP * linesOutOfStep(reading, payroll, noise.step);
 }

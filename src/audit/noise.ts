@@ -10,6 +10,8 @@ export interface Noise {
   reach: number;
   /** The minutes stray by whole steps. */
   step: number;
+  /** The true chance of straying so far in all, where a bell curve is a poor guide. */
+  chanceOf?: (minutes: number) => number;
   /** The part of a minute that a cause takes and the engine cannot. An exact fit must show just that. */
   remainder?: number;
   /** The cause already supposes a slip, so no fit of it is exact. */
@@ -37,24 +39,38 @@ export interface Rounding {
   end: (wall: WallTime) => WallTime;
 }
 
-/** Under rounding, a slip of a minute changes nothing, or else a whole step. */
-export function roundingNoise(shifts: readonly Shift[], rounding: Rounding): Noise {
-  const { step } = rounding;
-  let mean = 0;
-  let variance = 0;
-  for (const shift of shifts) {
-    for (const side of ['start', 'end'] as const) {
-      const wall = wallTimeOf(shift[side]);
-      const moved = (slip: number) => rounding[side](wall + slip) - rounding[side](wall);
-      const average = addUp(SLIPS, moved) / SLIPS.length;
-      mean += side === 'end' ? average : -average;
-      variance += addUp(SLIPS, (slip) => (moved(slip) - average) ** 2) / SLIPS.length;
+/** The chance that some punches, each as likely to make any of its moves, move this many minutes in all. */
+function chanceOfMoving(minutes: number, punches: number[][]): number {
+  let chances = new Map([[0, 1]]);
+  for (const moves of punches) {
+    const next = new Map<number, number>();
+    for (const [total, chance] of chances) {
+      for (const move of moves) next.set(total + move, (next.get(total + move) ?? 0) + chance / moves.length);
     }
+    chances = next;
   }
+  return chances.get(minutes) ?? 0;
+}
+
+/** A log can be further off than `SLIPS`. */
+const LEAST_CHANCE = 0.001;
+
+/** Under rounding, a slip of a minute changes nothing, or else a whole step. */
+export function roundingNoise(shifts: readonly Shift[], { step, start, end }: Rounding): Noise {
+  const movesOf = (round: Rounding['start'], wall: WallTime, sign: number) =>
+    SLIPS.map((slip) => sign * (round(wall + slip) - round(wall)));
+  const punches = shifts
+    .flatMap((shift) => [movesOf(start, wallTimeOf(shift.start), -1), movesOf(end, wallTimeOf(shift.end), 1)])
+    .filter((moves) => moves.some(Boolean));
+  const average = (values: number[]) => addUp(values, Number) / values.length;
+  const mean = addUp(punches, average);
+  const variance = addUp(punches, (moves) => average(moves.map((move) => move ** 2)) - average(moves) ** 2);
   const deviation = Math.max(Math.sqrt(variance), step / 4);
   // Clocked breaks add odd minutes. With no whole steps to vouch for it, rounding gets only the usual allowance.
   if (shifts.some(({ breaks }) => breaks.some(isTimed))) return { ...clockNoise(shifts.length), mean, deviation };
-  return { mean, deviation, reach: Math.abs(mean) + 3.5 * deviation, step };
+  const chanceOf = (minutes: number) =>
+    Math.max(LEAST_CHANCE, chanceOfMoving(Math.round(minutes / step) * step, punches));
+  return { mean, deviation, reach: Math.abs(mean) + 3.5 * deviation, step, chanceOf };
 }
 
 /** How unlikely it is that noise alone moved this many minutes: the negative logarithm of its probability. */

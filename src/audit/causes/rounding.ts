@@ -9,8 +9,8 @@ import { movedPunch, withShifts, withTerms, type TimeCause } from './suspect';
 /** The quarter hour is the usual step. Even rounding to it can look like one-way rounding to a finer one. */
 const RARITIES: { step: RoundingMinutes; even: number; oneWay: number }[] = [
   { step: 15, even: 2, oneWay: 0.5 },
-  { step: 6, even: 3, oneWay: 2.5 },
-  { step: 5, even: 3, oneWay: 2.5 },
+  { step: 6, even: 3, oneWay: 1.8 },
+  { step: 5, even: 3, oneWay: 1.8 },
 ];
 
 function toNearest(step: number): Rounding {
