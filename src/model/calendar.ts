@@ -39,7 +39,12 @@ export function dayOf(date: IsoDate): Day {
   return (year - 1970) * 365 + leapDays - LEAP_DAYS_BEFORE_1970 + dayOfYear;
 }
 
-export const dateOf = (day: Day): IsoDate => new Date(day * MS_PER_DAY).toISOString().slice(0, 10);
+export function dateOf(day: Day): IsoDate {
+  // Every punch passes through here, and `toISOString` is several times slower.
+  const date = new Date(day * MS_PER_DAY);
+  const digits = String(date.getUTCFullYear() * 10_000 + (date.getUTCMonth() + 1) * 100 + date.getUTCDate());
+  return `${digits.slice(0, -4).padStart(4, '0')}-${digits.slice(-4, -2)}-${digits.slice(-2)}`;
+}
 
 /** A month or day past its range rolls over, so month 13 is next January and day 0 ends the month before. */
 export const dateFrom = (year: number, month: number, day: number): IsoDate =>
