@@ -14,7 +14,7 @@ function readBreak(part: string): WrittenBreak | undefined {
     .replace(/\( *\)/, '')
     .replace(/^[ −-]+|[ -]+$/g, '');
   const [, outside = text, inside = ''] = /^(.*)\((.*)\)$/.exec(text) ?? [];
-  return readRange(inside) ?? readRange(outside) ?? readLength(outside);
+  return readRange(inside) ?? readRange(outside) ?? readLength(outside.trim() || inside);
 }
 
 /** The unpaid breaks in a cell such as `30`, `-0:30`, `12:00-12:30` or `0,5h (12:00 to 12:30); 10 min paid`. */

@@ -23,14 +23,17 @@ export const saysMissing = says(
 
 export const saysNoBreak = says(new RegExp(`^(n|no|none|ningun[oa]|skipped|missed|waived|(no|sin) (${BREAK_WORDS}))$`));
 
+/** Any other word may make it work, as in "Lunch prep" or "Missed break". */
+const ABOUT_A_BREAK =
+  'period|time|on|unpaid|paid|minutes?|mins?|short|long|auto|automatic|morning|afternoon|coffee|tea|smoke|dinner|' +
+  'de|para|cafe|desayuno|cena|(no )?(pagad|remunerad|retribuid)[oa]';
+
 export const saysBreak = says(
-  new RegExp(
-    String.raw`^(?=.*\b(${BREAK_WORDS}|rest)\b)(${BREAK_WORDS}|rest|period|unpaid|paid|minutes?|mins?|de|para|(no )?pagad[oa]|[^a-z])+$`,
-  ),
+  new RegExp(String.raw`^(?=.*\b(${BREAK_WORDS}|rest)\b)(${BREAK_WORDS}|rest|${ABOUT_A_BREAK}|[^a-z])+$`),
 );
 
 export const mentionsRest = says(/\brest\b/);
-export const namesAMeal = says(/^(lunch|meals?|almuerzo|comida)$/);
+export const namesAMeal = says(/^(lunch|meals?|almuerzo|comida)(\W+(time|dinner|cena))?$/);
 
 export const saysTimeOff = says(
   /^((paid|unpaid|annual|sick|day|time|dia) )*(off|pto|vacation|sick|leave|absent|no show|bereavement|jury duty|libre|vacaciones|baja|permiso|ausente|ausencia|enfermedad|incapacidad)( (day|time|pay|leave|hours))?$/,
@@ -38,6 +41,8 @@ export const saysTimeOff = says(
 
 /** With times beside them, these were worked. */
 export const saysHoliday = says(/^((public |bank )?holiday( pay)?|festivo|feriado|descanso)$/);
+
+export const saysAllDay = says(/^(all day event|all day|todo el dia)$/);
 
 export const saysCancelled = says(/^(cancell?ed|deleted|discarded|void(ed)?|(cancelad|anulad|eliminad)[oa])$/);
 

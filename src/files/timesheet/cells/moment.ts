@@ -1,5 +1,6 @@
 import { dateOf, dayOf, MINUTES_PER_DAY } from '../../../model/calendar';
-import { minutesOf } from '../../../model/punch';
+import { minutesOf, wallDateOf } from '../../../model/punch';
+import type { Zone } from '../../../model/zone';
 import { readClockTime } from '../../../words/read-time';
 import { isWeekday, readDate, type WrittenDate } from './date';
 import { fold, LONGEST_VALUE } from './text';
@@ -13,6 +14,8 @@ export interface WrittenTime {
   offset?: number;
   /** People write "EST" all year round, so it may just mean local time. */
   standardTime?: boolean;
+  /** Where another column names one. */
+  zone?: Zone;
 }
 
 /** A date, a time or both. */
@@ -39,6 +42,8 @@ const TIME = new RegExp(String.raw`(?:^|[ ,]+|(?<=\d)t)(${CLOCK})(?: ?(?:h|hs|hr
 const LOOSE_TIME = /(?:^|(?<=\d[/.-]\d\d?[/.-]\d+),? )(\d{1,4}|\d\d?[.,]\d\d)(?: ?(?:h|hs|hrs?)\.?)?$/;
 /** An end before the start is on the next day anyway. */
 const NEXT_DAY = / ?(?:\(\+1 ?[a-z]*\)|\+1(?: ?d[a-z]*)?|\(?(?:next day|dia siguiente)\)?|\*)$/;
+/** Brackets around the whole, or a zone's name after its offset. */
+const WRAPPING = /^\[|(?:\[[\w/-]+)?\]$| \((?<=\d{4}..)[a-z ]{4,}\)$/g;
 const RANGE_MARK = / ?(?:[-–—→~]| (?:to|until|till|a|hasta) ) ?/g;
 
 const SPREADSHEET_DAY_ZERO = dayOf('1899-12-30');
@@ -74,6 +79,17 @@ function readSerial(text: string): Moment | undefined {
   };
 }
 
+/** Seconds or milliseconds since 1970. */
+export const isUnixTime = (cell: string): boolean => /^[12]\d{9}(?:\d{3}|\.\d+)?$/.test(cell);
+
+function readUnixTime(text: string): Moment {
+  const instant = Math.floor(Number(text.slice(0, 10)) / 60);
+  return {
+    date: readDate(wallDateOf(instant)),
+    time: { minutes: instant % MINUTES_PER_DAY, clock: 'twentyFourHour', offset: 0 },
+  };
+}
+
 export const isDayFraction = (cell: string): boolean => /^0[.,]\d{3,}$/.test(cell);
 
 function readFolded(folded: string): Moment | undefined {
@@ -81,7 +97,7 @@ function readFolded(folded: string): Moment | undefined {
     .replace(/ (?:at|@|a las?|-) (?=\d\d?:)/, ' ')
     .replace(/:\d\d?:\d\d?\b/, (rest) => rest.replace(/:(?=\d\b)/g, ':0'))
     .replace(/^(\d{8})t(\d\d)(\d\d)(?:\d\d)?/, '$1 $2:$3')
-    .replace(/(?<=\d{4}) \([a-z ]{4,}\)$/, '');
+    .replace(WRAPPING, '');
   const found = TIME.exec(/(?:utc|gmt)\+1$/.test(text) ? text : text.replace(NEXT_DAY, '')) ?? LOOSE_TIME.exec(text);
   if (!found) {
     const date = readDate(text);
@@ -99,6 +115,7 @@ function readFolded(folded: string): Moment | undefined {
 export function readMoment(cell: string, amongDayFractions = false): Moment | undefined {
   if (cell.length > LONGEST_VALUE) return undefined;
   const text = fold(cell);
+  if (isUnixTime(text)) return readUnixTime(text);
   const mayBeSerial = amongDayFractions || isDayFraction(text) || !text.startsWith('0');
   return (mayBeSerial ? readSerial(text) : undefined) ?? readFolded(text);
 }

@@ -1,6 +1,6 @@
 import { addUp } from '../../../model/lists';
 import { minutesIn, type Length, type Unit } from '../cells/length';
-import { agrees, type Asked, type Fault } from '../entry';
+import { agrees, LONGEST_GAP, type Asked, type Fault } from '../entry';
 import { ANSWERS } from '../reading';
 import { SURELY_MINUTES, type Habits } from './habits';
 import type { Line } from './read-line';
@@ -8,8 +8,13 @@ import type { Line } from './read-line';
 /** A break's length may be rounded to a quarter of an hour when its punches are not. */
 const ROUNDING_SLACK = 7;
 
-const unitOf = ({ amount }: Length, whenSmall: Unit): Unit =>
-  amount >= SURELY_MINUTES ? 'minutes' : Number.isInteger(amount) ? whenSmall : 'hours';
+/** No break lasts this many minutes. */
+const SURELY_SECONDS = 600;
+
+function unitOf({ amount }: Length, whenSmall: Unit, hoursUnit: Unit): Unit {
+  if (amount >= SURELY_SECONDS || (hoursUnit === 'seconds' && amount > LONGEST_GAP)) return 'seconds';
+  return amount >= SURELY_MINUTES ? 'minutes' : Number.isInteger(amount) ? whenSmall : 'hours';
+}
 
 /**
  * The minutes of break that a line gives beyond the `timed` ones. `unexplained` is what the file's hours leave over
@@ -19,10 +24,11 @@ export function untimedMinutes(
   { breaks }: Line,
   timed: number,
   unexplained: number | undefined,
-  { breakUnit }: Habits,
+  { breakUnit, hoursUnit }: Habits,
 ): { minutes: number } | Fault | Asked {
   const lengths = breaks.flatMap((pause) => (Array.isArray(pause) ? [] : pause));
-  const totalIn = (whenSmall: Unit) => addUp(lengths, (length) => minutesIn(length, unitOf(length, whenSmall)));
+  const totalIn = (whenSmall: Unit) =>
+    addUp(lengths, (length) => minutesIn(length, unitOf(length, whenSmall, hoursUnit)));
   const [likely, other = likely] = (breakUnit ? [breakUnit] : ANSWERS.breakUnit).map(totalIn);
   // Hours that leave nothing over may just count the break in, so they can vouch only for the longer reading.
   const total = likely === other || (other && (agrees(other, unexplained) || other === timed)) ? other : undefined;

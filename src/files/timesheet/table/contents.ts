@@ -34,7 +34,7 @@ export function contentsOf({ header, body }: Table): Contents[] {
 }
 
 /** Totals, days off and slips share a column with its real values. */
-const mostly = <Item>(items: readonly Item[], check: (item: Item) => unknown): boolean =>
+export const mostly = <Item>(items: readonly Item[], check: (item: Item) => unknown): boolean =>
   items.length > 0 && items.filter(check).length * 2 >= items.length;
 
 const figuresOf = ({ samples }: Contents): string[] => samples.filter((cell) => /\d/.test(cell));
@@ -51,7 +51,7 @@ export const holdsClockTimes = (column: Contents): boolean =>
 export const holdsRanges = (column: Contents): boolean => mostly(figuresOf(column), readRanges);
 export const holdsLengths = (column: Contents): boolean => mostly(figuresOf(column), readLength);
 export const holdsWeekdays = ({ samples }: Contents): boolean => mostly(samples, (cell) => isWeekday(fold(cell)));
-export const holdsWords = ({ samples }: Contents): boolean => samples.some((cell) => /[^\d\s.,:/$€£-]/.test(cell));
+export const holdsWords = ({ samples }: Contents): boolean => samples.some((cell) => /[^\d\s.,:/$€£%-]/.test(cell));
 
 export function holdsBreaks({ samples }: Contents): boolean {
   const lengths = samples.flatMap((cell) => readLength(cell) ?? []);

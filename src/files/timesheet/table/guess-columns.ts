@@ -2,7 +2,7 @@ import { modulo } from '../../../model/calendar';
 import { chunksOf } from '../../../model/lists';
 import { readDecimal } from '../../../words/read-number';
 import { hasYear } from '../cells/date';
-import { BREAK_WORDS } from '../cells/labels';
+import { BREAK_WORDS, saysBreak } from '../cells/labels';
 import { readLength } from '../cells/length';
 import { HALF_DAY, readMoment } from '../cells/moment';
 import type { Meaning } from '../reading';
@@ -12,7 +12,7 @@ import * as contents from './contents';
 import type { Contents } from './contents';
 import { hintOf, RANK, wordsOf, type Hint } from './header-words';
 
-type Guess = Contents & Hint;
+type Guess = Contents & Hint & { index: number };
 
 /** Meanings for which a second column would only repeat the first. */
 const SINGLE: readonly Meaning[] = ['date', 'endDate', 'role', 'job', 'rate'];
@@ -21,6 +21,8 @@ const WHICH_BREAK = new RegExp(
   String.raw`${BREAK_WORDS}|\b(?:\d|[ap]m|morning|afternoon|first|second|third|other)\b`,
   'g',
 );
+
+const timeUnder = ({ index }: Guess, { cells }: Row): number => readMoment(cells[index] ?? '')?.time?.minutes ?? NaN;
 
 function ignore(guesses: readonly (Guess | undefined)[]): void {
   for (const guess of guesses) if (guess) guess.meaning = 'ignored';
@@ -33,7 +35,7 @@ const topRank = (guesses: readonly (Guess | undefined)[]): number =>
   Math.max(-1, ...guesses.map((guess) => guess?.rank ?? -1));
 
 /** Tells "Break 1" from "Break 2" and "Lunch", but not "Break (h)" from "Break (min)". */
-function identityOf({ header, meaning, rank }: Guess, index: number): string | number {
+function identityOf({ header, meaning, rank, index }: Guess): string | number {
   if (meaning === 'breakLength') return String(wordsOf(header).replace(/s\b/g, '').match(WHICH_BREAK));
   return SINGLE.includes(meaning) || (meaning === 'hours' && rank !== RANK.partOfHours) ? '' : index;
 }
@@ -42,14 +44,14 @@ function identityOf({ header, meaning, rank }: Guess, index: number): string | n
 function breakCounts(breaks: Guess[]): Guess[] {
   const isCount = ({ samples }: Guess) => samples.every((cell) => /^(?:[0-4]|[a-zí]+)$/i.test(cell));
   const measured = breaks.filter((guess) => !isCount(guess)).map(identityOf);
-  return breaks.filter((guess, index) => isCount(guess) && measured.includes(identityOf(guess, index)));
+  return breaks.filter((guess) => isCount(guess) && measured.includes(identityOf(guess)));
 }
 
 function keepBest(rivals: Guess[]): void {
   const top = topRank(rivals);
   const best = rivals.filter(({ rank }) => rank === top);
   const identities = best.map(identityOf);
-  const kept = best.filter((guess, index) => identities.indexOf(identityOf(guess, index)) === index);
+  const kept = best.filter((guess, index) => identities.indexOf(identityOf(guess)) === index);
   ignore(rivals.filter((guess) => !kept.includes(guess)));
 }
 
@@ -65,15 +67,40 @@ function lesserPunches(guesses: Guess[]): (Guess | undefined)[] {
   return [...times, ...pairs.filter((pair) => topRank(pair) < top).flat()];
 }
 
+/** A file may give each punch twice, with its date and without. */
+function repeatedPunches(punches: Guess[], rows: readonly Row[]): Guess[] {
+  const dated = punches.find(contents.holdsDates);
+  return punches.filter(
+    (guess) =>
+      dated &&
+      !contents.holdsDates(guess) &&
+      contents.mostly(rows, (row) => timeUnder(guess, row) === timeUnder(dated, row)),
+  );
+}
+
+/** In "In, Lunch, Back, Out" and "Start, End, Out, Back", the second start ends a break. */
+function findReturn(guesses: Guess[]): void {
+  const [start, back, third] = withMeaning(guesses, 'start');
+  const away = back && guesses[back.index - 1];
+  const [end, second] = withMeaning(guesses, 'end').filter((guess) => guess !== away);
+  if (!start || !away || !end || second || third || Math.min(start.rank, back.rank) < RANK.plain) return;
+  const isBreak =
+    away.meaning === 'end'
+      ? start.index < end.index && end.index < away.index
+      : ['breakStart', 'breakLength'].includes(away.meaning) && !contents.holdsBreaks(away);
+  if (isBreak) [away.meaning, back.meaning] = ['breakStart', 'breakEnd'];
+}
+
+/** A task or a tag that is not the role may still mark a row as a break. */
+const marksBreaks = ({ header, samples }: Guess): boolean =>
+  (hintOf(header)?.meaning === 'role' || /^(?:tag|etiqueta|categor)/.test(wordsOf(header))) && samples.some(saysBreak);
+
 /** Whether "Break In" or "Break Out" starts the break depends on the clock, so the times under them decide. */
-function pairBreakPunches(guesses: Guess[], body: readonly Row[]): void {
+function pairBreakPunches(guesses: Guess[], rows: readonly Row[]): void {
   if (withMeaning(guesses, 'breakEnd').length > 0) return;
   for (const [left, right] of chunksOf(withMeaning(guesses, 'breakStart'), 2)) {
     if (!left || !right) continue;
-    const timeUnder = (guess: Guess, { cells }: Row) =>
-      readMoment(cells[guesses.indexOf(guess)] ?? '')?.time?.minutes ?? NaN;
-    const lengths = body
-      .slice(0, contents.SAMPLES)
+    const lengths = rows
       .map((row) => modulo(timeUnder(right, row) - timeUnder(left, row), HALF_DAY))
       .filter((minutes) => minutes > 0);
     const isBackwards = lengths.length > 0 && lengths.every((minutes) => minutes > HALF_DAY / 2);
@@ -82,9 +109,8 @@ function pairBreakPunches(guesses: Guess[], body: readonly Row[]): void {
 }
 
 /** A plain "Rate" that rises with the hours is the row's amount. */
-function isAmount(rateAt: number, hoursAt: number, body: readonly Row[]): boolean {
-  const pairs = body
-    .slice(0, contents.SAMPLES)
+function isAmount(rateAt: number, hoursAt: number, rows: readonly Row[]): boolean {
+  const pairs = rows
     .map(({ cells }) => ({
       rate: Number(readDecimal(cells[rateAt] ?? '')),
       hours: readLength(cells[hoursAt] ?? '')?.amount ?? 0,
@@ -124,23 +150,27 @@ function findDates(guesses: Guess[]): void {
 }
 
 export function guessColumns(columns: Contents[], body: readonly Row[]): Meaning[] {
+  const rows = body.slice(0, contents.SAMPLES);
   const isPunchLog = columns.some(contents.holdsDirections);
-  const guesses = columns.map((column): Guess => {
+  const guesses = columns.map((column, index): Guess => {
     const { meaning, rank } = hintOf(column.header) ?? { meaning: 'ignored', rank: 0 };
-    return { ...column, rank, meaning: confirmed(meaning, column, isPunchLog) };
+    return { ...column, index, rank, meaning: confirmed(meaning, column, isPunchLog) };
   });
   const job = withMeaning(guesses, 'role').find(({ header }) => /^(job|trabajo|empleo)$/.test(wordsOf(header)));
 
   ignore(breakCounts(withMeaning(guesses, 'breakLength')));
   for (const meaning of RANKED) keepBest(withMeaning(guesses, meaning));
+  for (const guess of withMeaning(guesses, 'ignored').filter(marksBreaks)) guess.meaning = 'kind';
+  findReturn(guesses);
   ignore(lesserPunches(guesses));
-  pairBreakPunches(guesses, body);
+  for (const side of ['start', 'end'] as const) ignore(repeatedPunches(withMeaning(guesses, side), rows));
+  pairBreakPunches(guesses, rows);
   findDates(guesses);
   // Beside a "Role", a "Job" is the employer.
   if (job?.meaning === 'ignored' && withMeaning(guesses, 'job').length === 0) job.meaning = 'job';
 
   const rateAt = guesses.findIndex(({ meaning, rank }) => meaning === 'rate' && rank === RANK.plainRate);
   const hoursAt = guesses.findIndex(({ meaning }) => meaning === 'hours');
-  if (isAmount(rateAt, hoursAt, body)) ignore([guesses[rateAt]]);
+  if (isAmount(rateAt, hoursAt, rows)) ignore([guesses[rateAt]]);
   return guesses.map(({ meaning }) => meaning);
 }

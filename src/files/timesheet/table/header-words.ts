@@ -10,7 +10,16 @@ export interface Hint {
 }
 
 /** The ranks that carry a meaning beyond their order. */
-export const RANK = { scheduled: 0, derived: 1, plain: 2, punched: 3, actual: 4, partOfHours: 2, plainRate: 1 };
+export const RANK = {
+  scheduled: 0,
+  derived: 1,
+  original: 1.5,
+  plain: 2,
+  punched: 3,
+  actual: 4,
+  partOfHours: 2,
+  plainRate: 1,
+};
 
 const OF_NO_USE: Hint = { meaning: 'ignored', rank: 0 };
 
@@ -30,70 +39,75 @@ const anyOf = (words: string): RegExp => new RegExp(`\\b(?:${words})\\b`);
 /** The whole header, give or take "name" and a number. */
 const named = (words: string): RegExp => new RegExp(`^(?:nombre (?:del? )?)?(?:${words})(?: name| s)?(?: \\d)?$`);
 
+const RETURN_WORDS = 'back|return|returned|regreso|vuelta|retorno';
 const START = anyOf(
-  'in|start|starts|started|starting|begin|began|from|arrival|arrived|login|on|' +
-    'entrada|inicio|desde|ingreso|llegada|comienzo|entro|^de$',
+  'in|start|starts|started|starting|begin|began|from|arrival|arrived?|login|on|^entry time$|^call time$|' +
+    `entrada|inicio|inicial|desde|ingreso|llegada|comienzo|entro|^de$|^(?:time |hora de )?(?:${RETURN_WORDS})(?: time| work)?$`,
 );
 const END = anyOf(
-  'out|end|ends|ended|ending|stop|stopped|finish|finished|to|until|departure|left|logout|off|' +
+  'out|end|ends|ended|ending|stop|stopped|finish|finished|to|until|depart|departure|left|exit|wrap|logout|off|^leave$|' +
     'salida|fin|final|hasta|termino|egreso|salio|finalizacion|^a$',
 );
-const RETURN = anyOf('back|return|regreso|vuelta|retorno');
+const RETURN = anyOf(RETURN_WORDS);
 const BREAK = anyOf(BREAK_WORDS);
 const DATE = anyOf('date|fecha');
-const HOURS = anyOf('hours|hrs|duration|length|worked|horas|duracion|tiempo');
 const SCHEDULED = anyOf(
-  'schedule|scheduled|sched|planned|roster|rostered|expected|(?:programad|previst|planificad|teoric)[oa]s?',
+  'schedule|scheduled|sched|sch|planned|roster|rostered|expected|estimated|(?:estimad|programad|previst|planificad|teoric)[oa]s?',
 );
 const PUNCHED = anyOf('in|out|clock|clocked|punch|timesheet|entrada|salida');
 const ACTUAL = anyOf('actual|real|reales');
-const DERIVED = anyOf('rounded|adjusted|edited|approved|utc|gmt|redondead[oa]');
+const DERIVED = anyOf('rounded|adjusted|edited|approved|utc|gmt|unix|epoch|redondead[oa]|timesheet start date');
 const NOT_ABOUT_THE_SHIFT = anyOf(
   'id|ids|number|count|(?:approved|edited) (?:at|on|by|date)|date approved|approval|' +
-    'modified|created|updated|submitted|exported|printed|pay period|' +
+    'creation|creacion|modificacion|invoice|reminder|show time as|modified|created|updated|submitted|exported|printed|pay period|' +
     'payroll|pay date|week|weekly|semana|hire|birth|vs|variance|difference|diff|diferencia|late|early|adjustment|tips|propinas|' +
-    'penalty|premium|violation|cumulative|cum|balance|pto|sick|vacation|holiday|leave|^period|^periodo|paid time off|time off hours',
+    'penalty|premium|violation|cumulative|cum|balance|pto|sick|vacation|holiday|(?!^leave$)leave|^period|^periodo|paid time off|time off hours',
 );
-const ABOUT_A_PUNCH = anyOf('type|tipo|location|address|gps|ip|device|source|method|photo|exc|exception|status');
+const ABOUT_A_PUNCH = anyOf(
+  'type|tipo|location|address|gps|ip|device|source|method|photo|exc|exception|status|reason|accuracy|distance|latitude|longitude',
+);
 
 /** The first that matches decides. */
 const NAMES: [RegExp, Meaning, number][] = [
+  [named('job(?: code| description)?|trabajo|empleo'), 'role', 5],
   [
-    anyOf('notes?|comments?|memo|remarks?|description|details|notas?|comentarios?|observacion(?:es)?|descripcion'),
+    anyOf(
+      'notes?|comments?|memo|remarks?|annotations?|description|details|notas?|comentarios?|observacion(?:es)?|descripcion',
+    ),
     'note',
     1,
   ],
   [
     named(
-      'employee|emp|who|(?:team|crew) member|staff(?: member)?|worker|person|associate|(?:employee )?(?:full|display)|emplead[oa]|trabajadora?|colaboradora?|persona|completo',
+      'employee|employee id name|emp|who|(?:team|crew) member|staff(?: member)?|worker|person|associate|(?:employee )?(?:full|display)|emplead[oa]|trabajadora?|colaboradora?|persona|completo',
     ),
     'person',
     5,
   ],
   [
-    /^(?:(?:employee )?(?:first|last|given|family) name|name|first|last|[fl]name|surname|nombres?|(?:nombres? y )?apellidos?)$/,
+    /^(?:(?:employee |legal )?(?:(?:first|last|given|family) name ?)+|(?:your )?name|first|last|[fl]name|surname|nombres?|(?:nombres? y )?apellidos?)$/,
     'person',
     4,
   ],
-  [named('user|member|usuario|miembro'), 'person', 3],
+  [named('users?|member|usuario|miembro'), 'person', 3],
   [/^(?:username|e ?mail|correo)$/, 'person', 2],
   [/^(?:(?:employee|emp|staff|user|payroll|badge) (?:id|number|no)|id (?:de )?empleado)$/, 'person', 1],
   [named('roles?|position|(?:job|position) title|job role|rol|puesto(?: de trabajo)?|cargo|funcion'), 'role', 6],
-  [named('job(?: code)?|trabajo|empleo'), 'role', 5],
-  [named('activity|actividad'), 'role', 4],
-  [named('project|proyecto'), 'role', 3],
-  [named('task|title|subject|tarea'), 'role', 2],
+  [named('activity(?: type)?|(?:tipo de )?actividad'), 'role', 4],
+  [named('projects?|proyecto'), 'role', 3],
+  [named('task|title|subject|employee group|tarea|asunto'), 'role', 2],
   [named('area|(?:worked )?department|dept|departamento'), 'role', 1],
   [named('employer|company|business|workplace|empleador|empresa|patron'), 'job', 3],
   [named('client|customer|cliente'), 'job', 2],
   [named('location|(?:job )?site|store|restaurant|lugar|centro(?: de trabajo)?|tienda|sucursal|ubicacion'), 'job', 1],
-  [/^(?:(?:entry|punch|event|record|row|time|shift|pay|earnings?|activity|hours) )?(?:type|code)$/, 'kind', 1],
+  [/^(?:(?:entry|punch|event|record|row|time|shift|pay|earnings?|hours) )?(?:type|code)$/, 'kind', 1],
   [/^(?:in out|kind|status|event|action|category|direction|tipo(?: .*)?|estado|evento|accion|concepto)$/, 'kind', 1],
+  [/^(?:is break|(?:is )?(?:all day(?: event)?|deleted|cancell?ed|void(?:ed)?)|todo el dia)$/, 'kind', 1],
 ];
 
 const AMOUNTS: [RegExp, Meaning, number][] = [
   [
-    /\b(?:ot|overtime|double|fixed|internal|cost|extra)\b.*\b(?:rate|wage)\b|\b(?:tarifa|precio|valor)\b.*\bextra/,
+    /\b(?:ot|overtime|double|fixed|internal|cost|extra)\b.*\b(?:rate|wage)\b|\b(?:tarifa|precio|valor)\b.*\bextra|\b(?:rate|wage) (?:type|name|code|unit)\b/,
     'ignored',
     0,
   ],
@@ -115,15 +129,15 @@ const AMOUNTS: [RegExp, Meaning, number][] = [
     RANK.partOfHours,
   ],
   [
-    /\b(?:net|paid|payable|netas|pagadas|efectivas)\b.*\b(?:hours|hrs|time)\b|\bhoras (?:netas|pagadas|efectivas)/,
+    /\b(?:net|paid|payable|netas|pagadas|efectivas)\b.*\b(?:hours|hrs|time)\b|^shift hours$|\bhoras (?:netas|pagadas|efectivas)/,
     'hours',
     5,
   ],
   [anyOf('worked|trabajad[oa]s?|total (?:de )?(?:hours|hrs|time|horas)'), 'hours', 4],
-  [/^(?:unpaid|deducted)(?: (?:time|mins?|minutes))+$/, 'breakLength', 0],
+  [/^(?:unpaid|deducted)(?: (?:time|mins?|minutes|hours|hrs))+$|^auto deduct/, 'breakLength', 0],
   [anyOf('billable|unpaid|night|nocturnas'), 'ignored', 0],
-  [HOURS, 'hours', 3],
-  [/^(?:(?:daily |shift )?totals?|net|minutes|mins|minutos)$/, 'hours', 1],
+  [anyOf('hours|hrs|duration|length|horas|duracion'), 'hours', 3],
+  [/^(?:(?:daily |shift )?totals?|net|minutes|mins|minutos)$|\btiempo\b/, 'hours', 1],
   [
     anyOf(
       'times?|timestamp|punch(?:es)?|shift|schedule|scheduled|actual|morning|afternoon|evening|manana|tarde|hora|horario|turno|jornada|marcaje|marcacion|fichaje',
@@ -131,10 +145,18 @@ const AMOUNTS: [RegExp, Meaning, number][] = [
     'times',
     2,
   ],
+  [anyOf('role|position|puesto'), 'role', 0],
 ];
 
 const ABOUT_BREAK_PAY = /\b(?:type|tipo|name)\b|\bis\b.*paid|(?:break|lunch|meal)(?: \d)? paid$/;
-const NOT_A_BREAK_TAKEN = [ABOUT_A_PUNCH, SCHEDULED, anyOf('missed|waived|pay|cost')];
+const NOT_A_BREAK_TAKEN = [ABOUT_A_PUNCH, SCHEDULED, anyOf('missed|waived|allowed|required|pay|cost')];
+/** "Hours less breaks" and "In after lunch" only mention one. */
+const BESIDE_A_BREAK = anyOf(
+  `(?:\\w+ (?:less|minus)|(?:in|ex)cl\\w*|with|without|net of|before|after|con|sin)\\b.* (?:${BREAK_WORDS})`,
+);
+/** The small word in "Rate in USD" or "Time on break", unlike that in "Clock in note" or "Lunch in time". */
+const PREPOSITION =
+  /(?<=[a-z])(?<!(?:clock|punch|check|sign|logg?|time)(?:ed)?) (?:in|on|to)(?= (?!time|date|punch|out|at\b|[ap]m\b|actual|round|utc|local)[a-z])|(?<=time) on(?= )|(?<=apply) to/gi;
 
 function breakHint(words: string): Hint {
   if (ABOUT_BREAK_PAY.test(words)) return { meaning: 'breakPaid', rank: 1 };
@@ -151,6 +173,7 @@ function breakHint(words: string): Hint {
 function punchRank(words: string): number {
   if (SCHEDULED.test(words)) return RANK.scheduled;
   if (DERIVED.test(words)) return RANK.derived;
+  if (words.includes('original')) return RANK.original;
   if (ACTUAL.test(words)) return RANK.actual;
   return PUNCHED.test(words) ? RANK.punched : RANK.plain;
 }
@@ -162,13 +185,16 @@ function firstMatch(rules: [RegExp, Meaning, number][], words: string): Hint | u
 
 /** Goes by the words alone, and gives nothing for words it does not know. What the column holds may still overrule it. */
 export function hintOf(header: string): Hint | undefined {
-  const words = wordsOf(header.replace(/[$€£] ?\/ ?h\w*/i, ' hourly')).replace(
-    /\b(?:in|en) (?=min|hou?r|sec|decimal)/,
-    '',
-  );
+  const words = wordsOf(
+    header
+      .slice(0, LONGEST_VALUE)
+      .replace(/\s+/g, ' ')
+      .replace(PREPOSITION, '')
+      .replace(/(?:[$€£]|pay) ?\/ ?h\w*/i, ' hourly'),
+  ).replace(/\b(?:in|en) (?=min|hou?r|sec|decimal)/, '');
   const name = firstMatch(NAMES, words);
   if (name || NOT_ABOUT_THE_SHIFT.test(words)) return name ?? OF_NO_USE;
-  if (BREAK.test(words) && !/\b(?:less|minus|excl\w*|without|after|sin)\b/.test(words)) return breakHint(words);
+  if (BREAK.test(words) && !BESIDE_A_BREAK.test(words)) return breakHint(words);
 
   const [starts, ends] = [START.test(words), END.test(words)];
   if (starts || ends) {

@@ -1,5 +1,5 @@
 import { groupBy } from '../../../model/lists';
-import { saysUnpaid } from '../cells/labels';
+import { saysUnpaid, saysYes } from '../cells/labels';
 import type { Unit } from '../cells/length';
 import { hasTime, isDayFraction, readMoment, readRanges } from '../cells/moment';
 import { cutTo, LONGEST_VALUE, valueOf } from '../cells/text';
@@ -14,6 +14,7 @@ import { hintOf, namesASchedule, namesUtc, unitNamedBy, wordsOf } from './header
 /** A column in use, with what its header adds to its cells. */
 export interface Field {
   index: number;
+  header: string;
   unit: Unit | undefined;
   isUtc: boolean;
   isUnpaid: boolean;
@@ -30,6 +31,8 @@ export interface Layout {
   width: number;
   /** Whether the file has a place for a clock-out, even one that is blank throughout. */
   hasEnds: boolean;
+  /** The place of a column that names each row's time zone, or -1. */
+  zoneAt: number;
   isOwnExport: boolean;
   isSchedule: boolean;
   /** Times that have lost their format (0.375), or are written with a dot (9.30). Lengths then follow suit. */
@@ -95,6 +98,7 @@ export function layoutOf(table: Table, chosen: Choices['columns']): Layout {
       has('end') ||
       has('times') ||
       fields('ignored').some(({ header, samples }) => samples.length === 0 && hintOf(header)?.meaning === 'end'),
+    zoneAt: names.findIndex((name) => /^(?:time ?zone|tz|zona horaria)$/.test(name)),
     isOwnExport: OWN_COLUMNS.every((name) => names.includes(name)),
     isSchedule: starts.length > 0 && starts.every(({ header }) => namesASchedule(header)),
     timeSpelling: spellingOf([...starts, ...fields('end')].flatMap(({ samples }) => samples)),
@@ -104,3 +108,12 @@ export function layoutOf(table: Table, chosen: Choices['columns']): Layout {
 /** The row's values in the columns of one meaning, without the blank ones. */
 export const valuesIn = ({ cells }: Row, fields: readonly Field[]): string[] =>
   fields.map(({ index }) => valueOf(cells[index])).filter((value) => value !== '');
+
+/** What the row says that it is. A yes stands for its header, such as "Deleted" or "Is break". */
+export const kindsIn = ({ cells }: Row, layout: Layout): string[] =>
+  layout
+    .fields('kind')
+    .map(({ index, header }) =>
+      saysYes(valueOf(cells[index])) ? wordsOf(header).replace(/^is /, '') : valueOf(cells[index]),
+    )
+    .filter((value) => value !== '');

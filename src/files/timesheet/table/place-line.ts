@@ -14,7 +14,7 @@ import type { Line } from './read-line';
 
 export type Placed = Pick<Entry, 'start' | 'end' | 'timedBreaks' | 'untimedMinutes' | 'statedMinutes'>;
 
-const statedMinutesOf = ({ hours }: Line, { habits }: Context): number =>
+export const statedMinutesOf = ({ hours }: Line, { habits }: Context): number =>
   addUp(hours, (length) => minutesIn(length, habits.hoursUnit));
 
 /** The spans from each punch to the next: work, gap, work. */

@@ -16,7 +16,9 @@ import { nextShowing } from './am-or-pm';
 import type { Context } from './habits';
 
 /** Each moment that a written time could be: none if the clocks skipped it, two if they repeated it. */
-function punchesFor(wall: WallTime, { offset, standardTime }: WrittenTime, { zone, layout }: Context): Punch[] {
+function punchesFor(wall: WallTime, time: WrittenTime, { zone, layout }: Context): Punch[] {
+  const { offset, standardTime } = time;
+  if (time.zone) return punchesShowing(wall, time.zone).map((punch) => punchAt(instantOf(punch), zone));
   if (offset !== undefined && layout.isOwnExport) return [punchFrom(wall, offset)];
   if (offset !== undefined && !standardTime) return [punchAt(wall - offset, zone)];
   const local = punchesShowing(wall, zone);
@@ -29,7 +31,8 @@ function punchesFor(wall: WallTime, { offset, standardTime }: WrittenTime, { zon
 
 /** The first moments after `earlier` at which the clock showed this time. */
 function punchesAfter(earlier: Punch, time: WrittenTime, context: Context): Punch[] {
-  const wall = instantOf(earlier) + (time.offset ?? offsetOf(earlier));
+  const offset = time.zone ? offsetAt(instantOf(earlier), time.zone) : time.offset;
+  const wall = instantOf(earlier) + (offset ?? offsetOf(earlier));
   const sameDay = wall - modulo(wall, MINUTES_PER_DAY) + time.minutes;
   const later = punchesFor(sameDay, time, context).filter((punch) => instantOf(punch) >= instantOf(earlier));
   return later.length > 0 || sameDay >= wall ? later : punchesFor(sameDay + MINUTES_PER_DAY, time, context);

@@ -5,6 +5,7 @@ import type { Steps } from '../../../model/steps';
 import { directionOf, type Direction } from '../cells/labels';
 import { excerptOf } from '../cells/text';
 import {
+  agrees,
   isAsked,
   isFault,
   isPaidBreak,
@@ -21,12 +22,15 @@ import { detailsOf } from './details';
 import type { Context } from './habits';
 import { valuesIn } from './layout';
 import { placePunches } from './place';
+import { statedMinutesOf } from './place-line';
 
 interface Logged {
   punch: Punch;
   instant: Instant;
   direction: Direction | undefined;
   labels: string[];
+  /** How long the file says that the work from this punch lasted. */
+  statedMinutes: number | undefined;
   details: Details;
 }
 
@@ -51,7 +55,8 @@ function loggedFrom({ line, day }: DatedLine, context: Context): Logged | Fault 
   const labels = valuesIn(line.row, context.layout.fields('kind'));
   const directions = labels.map(directionOf);
   const direction = directions.includes('break') ? 'break' : directions.find(Boolean);
-  return { punch, instant: instantOf(punch), direction, labels, details };
+  const statedMinutes = statedMinutesOf(line, context) || undefined;
+  return { punch, instant: instantOf(punch), direction, labels, statedMinutes, details };
 }
 
 function entryBetween(first: Logged, last: Logged, timedBreaks: Span[]): Entry {
@@ -98,7 +103,13 @@ function pairByDirection(log: readonly Logged[], { entries, skipped }: Entries):
   for (const logged of log) {
     const [first] = open;
     const isOnBreak = first !== undefined && open.length % 2 === 0;
-    if (logged.direction === 'in' && !isOnBreak) abandon('noEnd');
+    if (logged.direction === 'in' && !isOnBreak) {
+      // A change of task may be a second clock-in, which only the hours beside the first tell from a missed clock-out.
+      if (first && open.length === 1 && agrees(logged.instant - first.instant, first.statedMinutes)) {
+        entries.push(entryBetween(first, logged, []));
+        open = [];
+      } else abandon('noEnd');
+    }
     open.push(logged);
     if (logged.direction === 'in') continue;
     if (!logged.direction || (logged.direction === 'out' && isOnBreak)) abandon('unpaired');

@@ -1,13 +1,14 @@
 import { MINUTES_PER_DAY } from '../../../model/calendar';
+import { isZone } from '../../../model/zone';
 import { readBreaks, type WrittenBreak } from '../cells/break-cell';
 import { readDate, type WrittenDate } from '../cells/date';
 import * as labels from '../cells/labels';
 import { readLength, type Length } from '../cells/length';
-import { hasTime, isDayFraction, readMoment, readRanges, type TimedMoment } from '../cells/moment';
+import { hasTime, isDayFraction, isUnixTime, readMoment, readRanges, type TimedMoment } from '../cells/moment';
 import { fold, LONGEST_VALUE, valueOf } from '../cells/text';
 import { isFault, type Fault } from '../entry';
 import { hasText, type Row } from '../source';
-import { valuesIn, type Field, type Layout } from './layout';
+import { kindsIn, valuesIn, type Field, type Layout } from './layout';
 
 /** What a row's cells say, before the file as a whole settles its date order, clock and units. */
 export interface Line {
@@ -27,7 +28,8 @@ export function dateIn(row: Row, fields: readonly Field[]): { date?: WrittenDate
   const text = valuesIn(row, fields).join(' ');
   if (text === '') return {};
   const date = (text.length > LONGEST_VALUE ? undefined : readDate(fold(text))) ?? readMoment(text)?.date;
-  return date ? { date: { ...date, text } } : { reason: 'badDate', text };
+  // A Unix time's date is that of Greenwich, which need not be the shift's.
+  return date && !isUnixTime(text) ? { date: { ...date, text } } : { reason: 'badDate', text };
 }
 
 function punchIn({ cells }: Row, field: Field | undefined, layout: Layout): TimedMoment[] | Fault {
@@ -36,7 +38,9 @@ function punchIn({ cells }: Row, field: Field | undefined, layout: Layout): Time
   const half = field?.hasAmPmBeside ? valueOf(cells[field.index + 1]) : '';
   const moment = readMoment(text + half, layout.timeSpelling === 'dayFraction');
   if (!hasTime(moment)) return { reason: 'badTime', text };
-  return [field?.isUtc ? { ...moment, time: { offset: 0, ...moment.time } } : moment];
+  const zone = field?.isUtc ? 'UTC' : valueOf(cells[layout.zoneAt]);
+  const isZoned = moment.time.offset === undefined && /^(?:utc|\w+\/[\w/-]+)$/i.test(zone) && isZone(zone);
+  return [isZoned ? { ...moment, time: { ...moment.time, zone } } : moment];
 }
 
 /** Columns in pairs. A day with no lunch may fill only the first In and the last Out. */
@@ -102,7 +106,7 @@ function hoursIn(row: Row, layout: Layout): Length[] | Fault {
 
 export function readLine(row: Row, layout: Layout): Line | Fault {
   if (row.cells.slice(layout.width).some(hasText)) return { reason: 'extraCells' };
-  const kinds = valuesIn(row, layout.fields('kind'));
+  const kinds = kindsIn(row, layout);
   if (kinds.some(labels.saysCancelled)) return { reason: 'cancelled' };
   const names = layout.isOwnExport ? [] : [...kinds, ...valuesIn(row, layout.fields('role'))];
   if (names.some(labels.saysTimeOff)) return { reason: 'timeOff' };
@@ -112,6 +116,7 @@ export function readLine(row: Row, layout: Layout): Line | Fault {
   if (!isPunched && row.cells.some((cell) => labels.saysTimeOff(cell) || labels.saysHoliday(cell)))
     return { reason: 'timeOff' };
   if (isFault(punches)) return punches;
+  if (kinds.some(labels.saysAllDay) && !punches[0]?.time.minutes) return { reason: 'allDay' };
   const breaks = breaksIn(row, layout);
   if (isFault(breaks)) return punches.length === 1 ? { reason: 'noEnd' } : breaks;
   const hours = hoursIn(row, layout);

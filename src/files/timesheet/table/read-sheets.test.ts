@@ -99,6 +99,79 @@ describe('what the file settles is not asked', () => {
   });
 });
 
+describe('columns that could mislead', () => {
+  const around = (work: string, pause: string) =>
+    `2026-04-06,09:00,12:00,${work} // 2026-04-06,12:00,12:30,${pause} // 2026-04-06,12:30,17:30,${work}`;
+
+  test.each([
+    'Date of creation,Start Date,Start Time,End Time,Break // 2026-04-20,2026-04-06,09:00,17:30,30',
+    'Timesheet Start Date,Work Date,Start,End,Meal // 2026-04-01,2026-04-06,09:00,17:30,30',
+    'Apply To Date,Start,End,Break,Is In Progress // 2026-04-06,09:00,17:30,30,0',
+    'Date,Start,End,Break to deduct,Hours to pay,Rate in USD // 2026-04-06,09:00,17:30,30,8.00,20.00',
+    'Worked on,Clocked in,Clocked out,Time on break,Hours on shift // 2026-04-06,09:00,17:30,00:30,08:00',
+    'Date,Start,End,Total hours (incl. breaks),Break,Hours net of breaks // 2026-04-06,09:00,17:30,8.5,30,8',
+    'Date,Start,End,Less lunch,Hours // 2026-04-06,09:00,17:30,0:30,8',
+    'Date,In,Out,Auto Deduct,Total // 2026-04-06,09:00,17:30,0.50,8',
+    'Date,In,Out,Unpaid Hours,Paid Hours // 2026-04-06,09:00,17:30,0.50,8',
+    'Date,In,Out,Break Allowed,Break Taken // 2026-04-06,09:00,17:30,60,30',
+    'Date,In,Out,Breaks // 2026-04-06,09:00,17:30,Unpaid Break (30 min)',
+    'Date,From,To,Duration,Break // 2026-04-06,09:00,17:30,28800,1800',
+    'Date,In,Out,Break,Shift hours,Total paid hours // 2026-04-06,09:00,17:30,30,08:00,19:50',
+    'Date,Clock On,Clock Off,Original On,Accuracy On,Accuracy Off,Break // 2026-04-06,09:00,17:30,09:02,12,15,30',
+    'start,end,start_time,end_time,break // 2026-04-06T09:00:00-04:00,2026-04-06T17:30:00-04:00,09:00,17:30,30',
+    'Date,Start time,End time,Out time,Back time // 2026-04-06,09:00,17:30,12:00,12:30',
+    'Date,In,Lunch,Return,Out // 2026-04-06,9:00 AM,12:00 PM,12:30 PM,5:30 PM',
+    'Fecha,Hora inicial,Salida a comer,Regreso,Hora final // 2026-04-06,09:00,12:00,12:30,17:30',
+    'Date,Punch 1,Punch 2,Punch 3,Punch 4 // 2026-04-06,09:00,12:00,12:30,17:30',
+    'Date,Arrive,Leave,Lunch // 2026-04-06,09:00,17:30,30',
+    'Date,In,Out,Lunch,Leave,Back pay // 2026-04-06,09:00,17:30,30,2,12',
+    'Date,Call time,Meal 1 Out,Meal 1 In,Wrap // 2026-04-06,09:00,12:00,12:30,17:30',
+    'Name,Date,Break // Ana,"April 6, 2026 9:00 AM → April 6, 2026 5:30 PM",30',
+    'start,stop,break // 1775480400,1775511000000,30',
+    'start,end,break // [2026-04-06 Mon 09:00],2026-04-06T17:30:00-04:00[America/New_York],30',
+    'Date,In,Out,Break,Time Zone // 2026-04-06,22:00,06:30,01:00-01:30,Asia/Tokyo',
+    `Fecha,Entrada,Salida,Tipo // ${around('Trabajo', 'Pausa no remunerada')}`,
+    `Date,Start,End,Activity // ${around('Barista', 'Dinner break')}`,
+    `Date,Start,End,Project,Task // ${around('Barista,Till', 'Barista,Lunch break')}`,
+    `Date,Start,End,is_break // ${around('false', 'true')}`,
+  ])('%s', (rows) => {
+    expect(brief(rows)).toBe('04-06 09:00-17:30 less 30');
+    expect(read(rows).shifts[0]?.cautions).toEqual([]);
+  });
+
+  test.each([
+    ['Projects,Activity', 'Barista,54%', { role: 'Barista' }],
+    ['Activity type,Annotation', 'Barista,Till', { role: 'Barista', note: 'Till' }],
+    ['Department,Employee group', 'Cafe,Barista', { role: 'Barista' }],
+    ['Job Description', 'Barista', { role: 'Barista', note: '' }],
+    ['Which role did you work?,Pay/hr', 'Barista,20', { role: 'Barista', rate: '20.00' }],
+    ['Wage Type,Wage', 'Hourly,20', { rate: '20.00' }],
+  ])('%s holding %s gives %j', (header, cells, details) => {
+    expect(read(`Date,In,Out,${header} // 2026-04-06,09:00,17:30,${cells}`).shifts).toMatchObject([details]);
+  });
+
+  test.each(['Name,Employee?', 'Users,Paid', 'employee_id/name,Paid', '"Last name, First name",Paid'])(
+    'people are told apart under %s',
+    (header) => {
+      const rows = `Date,In,Out,${header} // 2026-04-06,09:00,17:30,Ana,Yes // 2026-04-07,09:00,17:30,Bo,Yes`;
+      expect(read(rows).people).toEqual(['Ana', 'Bo']);
+    },
+  );
+
+  test.each([
+    ['Start,End,All day event // 2026-04-15 00:00,2026-04-16 00:00,True', 'row 2 allDay'],
+    ['Date,In,Out,Deleted // 2026-04-06,09:00,17:30,Yes', 'row 2 cancelled'],
+    ['Date,In,Out // 1775872800,22:00,06:00', 'row 2 badDate'],
+    [
+      'Date,Type,Time,Break,Break Type // 2026-04-06,In,09:00 // ,StartBreak,10:00,Tea,Paid // ,In,10:10 // ,StartBreak,12:00,Lunch,Unpaid // ,In,12:30 // ,Out,17:30',
+      '04-06 09:00-17:30 less 30',
+    ],
+    ['Date,Type,Time,Hours // 2026-04-06,In,09:00,3 // ,In,12:00,5.5 // ,Out,17:30', '04-06 09:00-17:30'],
+  ])('%s gives %s', (rows, result) => {
+    expect(brief(rows)).toBe(result);
+  });
+});
+
 describe('a row that cannot be read is skipped, with the text at fault', () => {
   test.each([
     ['2026-02-30,09:00,17:00,,', 'badDate', '2026-02-30'],

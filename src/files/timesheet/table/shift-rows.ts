@@ -11,7 +11,7 @@ import { settleAmPm } from './am-or-pm';
 import { skippedRow, type DatedLine } from './dated-lines';
 import { detailsOf } from './details';
 import type { Context } from './habits';
-import { valuesIn } from './layout';
+import { kindsIn, valuesIn } from './layout';
 import { placePunches } from './place';
 import { placeHours, placeLine, type Placed } from './place-line';
 import type { Line } from './read-line';
@@ -45,8 +45,7 @@ export function* readShiftRows(lines: readonly DatedLine[], context: Context): S
   const punchedDays = new Set(lines.filter(({ line }) => line.punches.length > 0).map(({ day }) => day));
   const isNewestFirst = (lines[0]?.day ?? 0) > (lines.at(-1)?.day ?? 0);
   const datesAreHeadings = lines.every(({ line }) => !line.date || line.punches.length === 0);
-  const nameFields = [...layout.fields('kind'), ...layout.fields('role')];
-  const namesOf = ({ row }: Line) => valuesIn(row, nameFields);
+  const namesOf = ({ row }: Line) => [...kindsIn(row, layout), ...valuesIn(row, layout.fields('role'))];
   const estimatedUntil = new Map<Day, Punch>();
   let workday: Workday | undefined;
   let asked: Asked | undefined;
