@@ -1,17 +1,8 @@
 import { chunksOf } from '../model/lists';
-import { COLLECTIONS, NO_RECORDS, type Archive, type Unreadable } from '../model/records';
+import { COLLECTIONS, NO_RECORDS, type Archive } from '../model/records';
 import type { OnProgress } from '../model/steps';
-import { isReadable, rowFor, type Row } from './row';
+import { isReadable, rowFor, rowForUnreadable } from './row';
 import { clearTable, putRows, ROWS_AT_ONCE, type Table, type Write } from './table';
-
-/** Past the range of a CRC-32, so the row stays unreadable. */
-const NO_CHECKSUM = 2 ** 32;
-
-const rowForUnreadable = ({ collection, id, text }: Unreadable): Row => ({
-  ...rowFor(collection, { id }),
-  data: text,
-  checksum: NO_CHECKSUM,
-});
 
 export async function readArchive(table: Table, onProgress?: OnProgress): Promise<Archive> {
   const archive: Archive = { records: NO_RECORDS, unreadable: [] };

@@ -7,6 +7,7 @@ import { covers, rangeOver, spanning } from '../model/range';
 import type { Collection, RecordOf } from '../model/records';
 import type { Entries } from '../model/setup';
 import type { Database } from './database';
+import { liveQuery } from './live-query';
 import { DATE_FIELDS, type DatedCollection } from './row';
 import type { Stored } from './sqlite-collection';
 
@@ -24,7 +25,7 @@ export function queriesOn(database: Database) {
   const plain = new WeakMap<object, Stored>();
 
   function watch<Name extends Collection>(name: Name, query?: MangoQuery<Stored>): Observable<RecordOf<Name>[]> {
-    return database.collections[name].find(query).$.pipe(
+    return liveQuery(database.collections[name], query).pipe(
       map((documents) =>
         documents.map((each) => {
           if (!plain.has(each)) plain.set(each, each.toJSON());

@@ -12,7 +12,7 @@ import {
 } from 'rxdb/plugins/core';
 import { Subject } from 'rxjs';
 import type { Collection } from '../model/records';
-import { isReadable, rowFor, sortFieldOf, type Row } from './row';
+import { isReadable, movedAside, rowFor, sortFieldOf, type Row } from './row';
 import { deleteRows, putRows, type Table, type Write } from './table';
 
 export interface Stored {
@@ -87,13 +87,15 @@ export function sqliteCollection(
 
   async function bulkWrite(rows: BulkWriteRow<Stored>[], context: string) {
     const ids = rows.map((row) => row.document.id);
-    const stored = new Map((await instance.findDocumentsById(ids, true)).map((found) => [found.id, found]));
+    const present = await table.find(collection, ids);
+    const stored = new Map(documentsIn(present).map((found) => [found.id, found]));
     const sorted = categorizeBulkWriteRows<Stored>(instance, 'id', stored, rows, context);
     const written = [...sorted.bulkInsertDocs, ...sorted.bulkUpdateDocs].map((row) => row.document);
     const kept = written.filter((each) => !each._deleted);
     const removed = written.filter((each) => each._deleted).map(({ id }) => id);
     await submit({
       writes: [
+        ...putRows(present.filter(({ id }) => !stored.has(id)).map(movedAside)),
         ...deleteRows(collection, removed),
         ...putRows(kept.map((each) => rowFor(collection, recordIn(each), each._rev, each._meta.lwt))),
       ],

@@ -1,9 +1,9 @@
 import type { Sql } from '../device/device';
 import { chunksOf } from '../model/lists';
-import type { Collection } from '../model/records';
+import { COLLECTIONS, type Collection } from '../model/records';
 import type { OnProgress } from '../model/steps';
 import { oneAtATime } from './queue';
-import type { Row } from './row';
+import { UNDATED, type Row } from './row';
 
 /** Few enough for SQLite's limit on parameters, and for the screen to be drawn between statements. */
 export const ROWS_AT_ONCE = 250;
@@ -69,6 +69,7 @@ export class Table {
     return row?.value ?? 0;
   }
 
+  isBlank = async () => (await this.numberFrom('SELECT count(*) FROM sqlite_master')) === 0;
   /** 0 for a new database. */
   format = () => this.numberFrom('SELECT user_version FROM pragma_user_version');
   fileBytes = () => this.numberFrom('SELECT page_count * page_size FROM pragma_page_count, pragma_page_size');
@@ -87,6 +88,11 @@ export class Table {
       return this.inTurn((sql) => sql.all<Row>(query, [collection, ...chunk]));
     });
     return (await Promise.all(pages)).flat();
+  }
+
+  undated(): Promise<Row[]> {
+    const query = `SELECT * FROM records WHERE sortKey = ? AND collection IN (${marks(COLLECTIONS.length)})`;
+    return this.inTurn((sql) => sql.all<Row>(query, [UNDATED, ...COLLECTIONS]));
   }
 
   /** Hands over rows in order, a page at a time, for as long as `take` asks for more. */
@@ -110,8 +116,8 @@ export class Table {
 
   commit(writes: readonly Write[], onProgress?: OnProgress): Promise<void> {
     return this.inTurn(async (sql) => {
-      await sql.run('BEGIN IMMEDIATE');
       try {
+        await sql.run('BEGIN IMMEDIATE');
         for (const [index, write] of writes.entries()) {
           onProgress?.(index / writes.length);
           await write(sql);

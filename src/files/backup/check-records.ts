@@ -18,7 +18,7 @@ function badFieldOf(collection: Collection, record: unknown): string | undefined
     SCHEMAS[collection].validateSync(record, { strict: true });
     return undefined;
   } catch (error) {
-    return (error instanceof ValidationError && error.path) || 'id';
+    return error instanceof ValidationError && error.path ? error.path : 'id';
   }
 }
 

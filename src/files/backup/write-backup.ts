@@ -6,6 +6,7 @@ import { COLLECTIONS, type Archive } from '../../model/records';
 import type { Steps } from '../../model/steps';
 
 export const APP_NAME = 'shift-pay-audit';
+export const OPENING = `{"app":"${APP_NAME}"`;
 export const RECORDS_A_STEP = 250;
 
 /** Adds some records' JSON to a running CRC-32. */
@@ -32,6 +33,6 @@ export function* writeBackup({ records, unreadable }: Archive, madeAt: Timestamp
   const lists = [];
   for (const name of COLLECTIONS) lists.push(`\n"${name}":${yield* listOf(records[name])}`);
   const damaged = yield* listOf(unreadable);
-  const head = `"app":"${APP_NAME}","format":${formatAfter(UPGRADES)},"madeAt":"${madeAt}","checksum":${checksum}`;
-  return `{${head},\n"records":{${lists.join()}},\n"unreadable":${damaged}}\n`;
+  const head = `${OPENING},"format":${formatAfter(UPGRADES)},"madeAt":"${madeAt}","checksum":${checksum}`;
+  return `${head},\n"records":{${lists.join()}},\n"unreadable":${damaged}}\n`;
 }
