@@ -1,14 +1,19 @@
 const esModules = 'd3-.*|internmap|mingo|(jest-)?react-native.*|@react-native.*|@react-navigation|@legendapp|@?expo.*';
 const transformIgnorePatterns = [`/node_modules/(?!(${esModules})/)`, '/@react-native/babel-preset/'];
 
+/** Looking up a global is slow in Jest's sandbox, unless it is handed in. */
+const sandboxInjectedGlobals = 'Array BigInt JSON Map Math Number Object Reflect RegExp Set String Symbol'.split(' ');
+
 /** The screens under one of jest-expo's phone presets. */
 function onPhone(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/phone/*.test.tsx'],
+    setupFiles: ['<rootDir>/tests/phone/like-hermes.ts'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns,
+    sandboxInjectedGlobals,
   };
 }
 
@@ -21,7 +26,7 @@ module.exports = {
       testMatch: ['<rootDir>/{src,scripts,phone,dev,tests}/**/*.test.ts'],
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       transformIgnorePatterns,
-      sandboxInjectedGlobals: ['Math', 'Map', 'Number', 'BigInt'],
+      sandboxInjectedGlobals,
     },
     onPhone('ios'),
     onPhone('android'),
