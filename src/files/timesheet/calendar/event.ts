@@ -56,7 +56,8 @@ export function stampsOf(part: CalendarPart, name: string): Stamp[] {
       return {
         wall,
         zoneId: utc ? 'UTC' : tzid?.trim(),
-        isAllDay: time === undefined,
+        isAllDay:
+          time === undefined || (time === '00:00' && /^true$/i.test(textOf(part, 'x-microsoft-cdo-alldayevent'))),
         text: date ? `${date} ${time ?? ''}`.trim() : text,
       };
     }),

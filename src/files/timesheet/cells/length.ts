@@ -1,6 +1,6 @@
 import { fold, LONGEST_VALUE } from './text';
 
-const MINUTES_IN = { hours: 60, minutes: 1, seconds: 1 / 60 } as const;
+const MINUTES_IN = { hours: 60, minutes: 1, seconds: 1 / 60, milliseconds: 1 / 60_000 } as const;
 export type Unit = keyof typeof MINUTES_IN;
 
 /** A length of time. A plain number has no unit. */

@@ -9,7 +9,7 @@ import { namesADate, unitNamedBy, wordsOf } from './header-words';
 const isClock = ({ moments }: Contents): boolean =>
   moments.some(({ date, time }) => time && (date ?? (time.clock === 'amPm' || time.minutes >= 13 * 60)));
 
-const isYesOrNo = (cell: string): boolean => /\D/.test(cell) && (saysYes(cell) || saysNo(cell));
+export const isYesOrNo = (cell: string): boolean => /\D/.test(cell) && (saysYes(cell) || saysNo(cell));
 
 /** "Time" or "Shift" may head ranges, punches, hours or the names of shifts. */
 function meaningOfTimes(column: Contents, isPunchLog: boolean): Meaning {

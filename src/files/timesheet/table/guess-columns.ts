@@ -1,13 +1,14 @@
-import { modulo } from '../../../model/calendar';
+import { MINUTES_PER_DAY, modulo } from '../../../model/calendar';
 import { chunksOf } from '../../../model/lists';
 import { readDecimal } from '../../../words/read-number';
 import { hasYear } from '../cells/date';
 import { BREAK_WORDS, saysBreak } from '../cells/labels';
-import { readLength } from '../cells/length';
+import { minutesIn, readLength } from '../cells/length';
 import { HALF_DAY, readMoment } from '../cells/moment';
-import type { Meaning } from '../reading';
+import { LONGEST_GAP } from '../entry';
+import { ANSWERS, type Meaning } from '../reading';
 import type { Row } from '../source';
-import { confirmed } from './confirm-column';
+import { confirmed, isYesOrNo } from './confirm-column';
 import * as contents from './contents';
 import type { Contents } from './contents';
 import { hintOf, RANK, wordsOf, type Hint } from './header-words';
@@ -16,7 +17,7 @@ type Guess = Contents & Hint & { index: number };
 
 /** Meanings for which a second column would only repeat the first. */
 const SINGLE: readonly Meaning[] = ['date', 'endDate', 'role', 'job', 'rate'];
-const RANKED: readonly Meaning[] = [...SINGLE, 'times', 'hours', 'breakLength', 'person'];
+const RANKED: readonly Meaning[] = [...SINGLE, 'times', 'hours', 'breakLength', 'breakStart', 'breakEnd', 'person'];
 const WHICH_BREAK = new RegExp(
   String.raw`${BREAK_WORDS}|\b(?:\d|[ap]m|morning|afternoon|first|second|third|other)\b`,
   'g',
@@ -108,6 +109,28 @@ function pairBreakPunches(guesses: Guess[], rows: readonly Row[]): void {
   }
 }
 
+/** Whatever its header, the column that holds what the hours leave of the time from in to out is the break. */
+function findDeducted(guesses: Guess[], rows: readonly Row[]): void {
+  const [start, end, hours] = (['start', 'end', 'hours'] as const).map((meaning) => withMeaning(guesses, meaning)[0]);
+  if (!start || !end || !hours) return;
+  const lengthUnder = ({ index }: Guess, { cells }: Row) => readLength(cells[index] ?? '') ?? { amount: 0 };
+  const leftIn = (row: Row) =>
+    modulo(timeUnder(end, row) - timeUnder(start, row), MINUTES_PER_DAY) - minutesIn(lengthUnder(hours, row), 'hours');
+  const worked = rows.filter((row) => leftIn(row) <= LONGEST_GAP);
+  const fits = (guess: Guess) =>
+    ANSWERS.breakUnit.some((unit) =>
+      worked.every((row) => Math.abs(minutesIn(lengthUnder(guess, row), unit) - leftIn(row)) <= 1),
+    );
+  const chosen = withMeaning(guesses, 'breakLength');
+  const others = withMeaning(guesses, 'ignored').filter(({ header }) =>
+    ['breakLength', undefined].includes(hintOf(header)?.meaning),
+  );
+  const found = worked.some((row) => leftIn(row) > 1) && [...chosen, ...others].find(fits);
+  if (!found || chosen.includes(found)) return;
+  ignore(chosen);
+  found.meaning = 'breakLength';
+}
+
 /** A plain "Rate" that rises with the hours is the row's amount. */
 function isAmount(rateAt: number, hoursAt: number, rows: readonly Row[]): boolean {
   const pairs = rows
@@ -165,6 +188,10 @@ export function guessColumns(columns: Contents[], body: readonly Row[]): Meaning
   ignore(lesserPunches(guesses));
   for (const side of ['start', 'end'] as const) ignore(repeatedPunches(withMeaning(guesses, side), rows));
   pairBreakPunches(guesses, rows);
+  // Beside a break's punches, a yes or a no adds nothing.
+  if (withMeaning(guesses, 'breakEnd').length > 0)
+    ignore(withMeaning(guesses, 'breakLength').filter(({ samples }) => samples.every(isYesOrNo)));
+  findDeducted(guesses, rows);
   findDates(guesses);
   // Beside a "Role", a "Job" is the employer.
   if (job?.meaning === 'ignored' && withMeaning(guesses, 'job').length === 0) job.meaning = 'job';

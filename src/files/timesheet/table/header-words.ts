@@ -107,7 +107,7 @@ const NAMES: [RegExp, Meaning, number][] = [
 
 const AMOUNTS: [RegExp, Meaning, number][] = [
   [
-    /\b(?:ot|overtime|double|fixed|internal|cost|extra)\b.*\b(?:rate|wage)\b|\b(?:tarifa|precio|valor)\b.*\bextra|\b(?:rate|wage) (?:type|name|code|unit)\b/,
+    /\b(?:ot|overtime|double|fixed|internal|cost|extra)\b.*\b(?:rate|wage)\b|\b(?:tarifa|precio|valor)\b.*\bextra|\b(?:rate|wage) (?:type|name|title|code|unit)\b/,
     'ignored',
     0,
   ],
@@ -164,10 +164,10 @@ function breakHint(words: string): Hint {
   const isEnd = /\b(?:end|stop|fin)/.test(words) || RETURN.test(words);
   const isPunch = isEnd || START.test(words) || END.test(words.replace('time off', ''));
   if (saysPaid(words)) return isPunch ? OF_NO_USE : { meaning: 'breakPaid', rank: 1 };
-  if (isPunch) return { meaning: isEnd ? 'breakEnd' : 'breakStart', rank: 1 };
   // Where a file tells rest breaks from others, they are the paid ones.
   const rank = saysUnpaid(words) ? 4 : mentionsRest(words) ? 0 : 2;
-  return { meaning: 'breakLength', rank: rank + Number(words.includes('total')) };
+  if (isPunch) return { meaning: isEnd ? 'breakEnd' : 'breakStart', rank: Math.sign(rank) };
+  return { meaning: 'breakLength', rank: rank + Number(words.includes('total') || ACTUAL.test(words)) };
 }
 
 function punchRank(words: string): number {
@@ -213,6 +213,7 @@ export const namesUtc = (header: string): boolean => /\b(?:utc|gmt)$/.test(words
 export function unitNamedBy(header: string): Unit | undefined {
   const words = wordsOf(header);
   if (/\b(?:m|mins?|minutes?|minutos?)\b/.test(words)) return 'minutes';
+  if (/\b(?:ms|millis\w*)\b/.test(words)) return 'milliseconds';
   if (/\b(?:secs?|seconds?|segundos?)\b/.test(words)) return 'seconds';
   return /\b(?:h|hrs?|hours?|horas|decimal)\b/.test(words) ? 'hours' : undefined;
 }
