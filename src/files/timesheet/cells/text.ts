@@ -21,7 +21,7 @@ export const nameKey = (name: string): string => fold(name.replace(/[.,]/g, ' ')
 /** What a cell says: not a filler such as `-` or `N/A`, nor the `'` or `="…"` that keeps it text in a spreadsheet. */
 export function valueOf(cell = ''): string {
   const text = cell.trim();
-  if (/^\d/.test(text)) return text;
+  if (text === '' || /^\d/.test(text)) return text;
   const value = text.replace(/^'|^="(.*)"$/, '$1');
   return hasText(value) && !/^(#?n\/a|null|nan)$/i.test(value) ? value : '';
 }

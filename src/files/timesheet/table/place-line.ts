@@ -90,7 +90,7 @@ export function placeLine(line: Line, day: Day, context: Context): Placed[] | Fa
   if (isFault(written) || isAsked(written)) return written;
 
   const dated = written.map((punch, place) =>
-    place === written.length - 1 ? { ...punch, date: punch.date ?? line.endDate } : punch,
+    place === written.length - 1 ? { date: punch.date ?? line.endDate, time: punch.time } : punch,
   );
   const readings = placePunches(dated, day, context);
   if (isFault(readings)) return readings;

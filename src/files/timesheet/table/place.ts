@@ -47,14 +47,16 @@ export function placePunches(written: readonly TimedMoment[], day: Day, context:
   for (const { date, time } of written) {
     const ownDay = date && context.readDay(date);
     if (date && ownDay === undefined) return { reason: 'badDate', text: date.text };
-    readings = readings.flatMap((reading) => {
+    const longer: Punch[][] = [];
+    for (const reading of readings) {
       const last = reading.at(-1);
       const found =
         last && !date
           ? punchesAfter(last, time, context)
           : punchesFor((ownDay ?? day) * MINUTES_PER_DAY + time.minutes, time, context);
-      return found.map((punch) => [...reading, punch]);
-    });
+      for (const punch of found) longer.push([...reading, punch]);
+    }
+    readings = longer;
     if (readings.length === 0) return { reason: 'skippedTime', text: clockTimeOf(time.minutes) };
     if (readings.length > MOST_READINGS) return { reason: 'repeatedTime' };
   }

@@ -21,8 +21,9 @@ export interface Line {
   hours: Length[];
 }
 
+/** `flat` is slower, and this runs for every row. */
 const flatten = <Item extends object>(parts: (Item[] | Fault)[]): Item[] | Fault =>
-  parts.find(isFault) ?? parts.filter((part) => Array.isArray(part)).flat();
+  parts.find(isFault) ?? new Array<Item>().concat(...parts.filter((part) => Array.isArray(part)));
 
 export function dateIn(row: Row, fields: readonly Field[]): { date?: WrittenDate } | Fault {
   const text = valuesIn(row, fields).join(' ');
