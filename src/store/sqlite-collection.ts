@@ -37,13 +37,19 @@ export function recordIn({ _rev, _meta, _deleted, _attachments, ...record }: Doc
   return record;
 }
 
-export const documentFor = (record: Stored, revision = '', writtenAt = 1): Document => ({
-  ...record,
+const metadata = (revision: string, writtenAt: number) => ({
   _rev: revision,
   _meta: { lwt: writtenAt },
   _deleted: false,
   _attachments: {},
 });
+
+/** RxDB fills in the revision and the time as it writes. */
+export const documentFor = (record: Stored): Document => ({ ...record, ...metadata('', 1) });
+
+/** Adds to the parsed record, since copying each one is a large part of a long read. */
+const documentIn = (row: Row): Document =>
+  Object.assign(JSON.parse(row.data) as Stored, metadata(row.revision, row.writtenAt));
 
 /** One RxDB collection in the table. Nothing replicates, so a removed document is erased and leaves no tombstone. */
 export function sqliteCollection(
@@ -56,7 +62,7 @@ export function sqliteCollection(
 
   function documentsIn(rows: Row[]): Document[] {
     return rows.flatMap((row) => {
-      if (isReadable(row)) return documentFor(JSON.parse(row.data) as Stored, row.revision, row.writtenAt);
+      if (isReadable(row)) return documentIn(row);
       onUnreadable(row);
       return [];
     });
