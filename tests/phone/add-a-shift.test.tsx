@@ -1,6 +1,8 @@
-import { renderAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
+import { act, renderAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { App } from '../../src/screens/app/app';
 import { openStore } from '../../src/store/store';
+import { DOUBLE_TAP_MS } from '../../src/ui/double-tap';
 import { nodeDevice } from '../support/node-device';
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -12,8 +14,13 @@ jest.mock(
 const PATIENCE = { timeout: 30_000 };
 const device = nodeDevice();
 const user = userEvent.setup();
-const press = async (name) => user.press(await screen.findByRole(/^(button|radio|tab)$/, { name }, PATIENCE));
 const fill = async (label, text) => user.paste(await screen.findByLabelText(label, {}, PATIENCE), text);
+
+/** Testing Library taps everything at the same point, so two quick taps would be taken for a double tap. */
+async function press(name) {
+  await act(() => setTimeout(DOUBLE_TAP_MS));
+  await user.press(await screen.findByRole(/^(button|radio|tab)$/, { name }, PATIENCE));
+}
 
 afterAll(device.discard);
 
