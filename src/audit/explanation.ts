@@ -46,9 +46,11 @@ export function isFirm({ steps, mistakes, fit, reading }: Explanation): boolean 
 const lastPlace = ({ steps }: Trial): number =>
   Math.max(-1, ...steps.map(({ suspect }) => placeInTable(suspect.reason)));
 
-/** A sure fit beats any other. The others go by doubt, and ties by the table. */
+const unusualIn = ({ steps }: Trial): number => steps.filter(({ suspect }) => suspect.isUnusual).length;
+
+/** A sure fit beats any other. The others go by doubt, and ties by the table, usual forms first. */
 export function byMerit(a: Explanation, b: Explanation): number {
   if (a.isSure !== b.isSure) return a.isSure ? -1 : 1;
   const merit = a.isSure ? 0 : Math.round((a.doubt - b.doubt) * 100);
-  return merit || lastPlace(a) - lastPlace(b) || a.doubt - b.doubt;
+  return merit || unusualIn(a) - unusualIn(b) || lastPlace(a) - lastPlace(b) || a.doubt - b.doubt;
 }

@@ -10,6 +10,9 @@ import { withTerms, type PayCause, type Suspect } from './suspect';
 
 type Concerned = Pick<Suspect, 'shifts' | 'concerns'>;
 
+/** These limits come with a rule set, and go only with it. */
+const OF_RULE_SET = ['seventhDay', 'consecutive'];
+
 const weeksOf = (lines: Payroll['hours']): Workweek[] => [...new Set(lines.map(({ week }) => week))];
 
 /** Some of the overtime, with every shift of the workweeks that hold it. */
@@ -41,6 +44,7 @@ export const overtimeAtStraightTime: PayCause = (payroll, { reading }) => {
     ...atStraightTime(payroll, reading, week),
     reason: { cause: 'overtimeAtStraightTime' },
     rarity: week ? 2 : 0,
+    isUnusual: week !== undefined,
   }));
 };
 
@@ -60,14 +64,14 @@ export const weeksAveraged: PayCause = (payroll) => {
     .filter(({ first }) => Math.abs(first - overtime.week.first) === 7)
     .map(({ lines }) => 2 * weeklyLimit - totalsOf(lines).minutes.regular)
     .filter((limit) => limit > weeklyLimit)
-    .map((limit) => averaged({ weeklyOtHours: limit / 60 }, overtime.week));
+    .map((limit) => ({ ...averaged({ weeklyOtHours: limit / 60 }, overtime.week), isUnusual: true }));
   // The hospitals' rule set lends only its 14 days; the job's own limits and base stay.
   const asOne = averaged({
     ruleSet: 'us-hospital-8-80',
     weeklyOtHours: (2 * weeklyLimit) / 60,
     workweekStart: { date: period.from, time: clockTimeOf(workdayStart) },
   });
-  return [asOne, ...excused];
+  return [{ ...asOne, isUnusual: hours.some(({ limit }) => OF_RULE_SET.includes(limit)) }, ...excused];
 };
 
 export const rolesCountedApart: PayCause = (payroll) => {
@@ -110,12 +114,10 @@ export const dailyOvertimeMissing: PayCause = (payroll) => {
     alter: (log) => withTerms(log, change),
   });
   const noDailyLimits = { dailyOtHours: null, dailyDoubleHours: null };
-  // These two come with a rule set, and go only with it.
-  const ofRuleSet = ['seventhDay', 'consecutive'];
   const suspects = [ignoring(['daily'], noDailyLimits)];
   if (payroll.minutes.double > 0) suspects.push(ignoring(['daily'], { dailyOtHours: null }, ['overtime']));
-  if (payroll.hours.some(({ limit }) => ofRuleSet.includes(limit)))
-    suspects.push(ignoring(ofRuleSet, { ruleSet: 'basic' }));
-  suspects.push(ignoring(['daily', ...ofRuleSet], { ...noDailyLimits, ruleSet: 'basic' }));
+  if (payroll.hours.some(({ limit }) => OF_RULE_SET.includes(limit)))
+    suspects.push(ignoring(OF_RULE_SET, { ruleSet: 'basic' }));
+  suspects.push(ignoring(['daily', ...OF_RULE_SET], { ...noDailyLimits, ruleSet: 'basic' }));
   return suspects.filter(({ shifts }) => shifts.length > 0);
 };

@@ -47,6 +47,7 @@ export const overtimeOnBaseRate: PayCause = (payroll) => {
       shifts,
       concerns: (line) => line.kind === 'bonus' || isOnRegularRate(line),
       alter: onShiftRate,
+      isUnusual: !hasDifferentials,
     });
   }
   return suspects;

@@ -26,6 +26,8 @@ export interface Suspect {
   shows?: (before: Payroll, after: Payroll) => boolean;
   /** How unlikely this form of its cause is, as the negative logarithm of a probability. */
   rarity?: number;
+  /** An unusual form of its cause, which yields to the usual form of any cause that fits as exactly. */
+  isUnusual?: boolean;
 }
 
 /** A suspect that changes the hours worked. */
