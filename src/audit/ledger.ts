@@ -63,27 +63,30 @@ const backPayIn = ({ setAside }: Audit): Money =>
 /** Among equals, the oldest goes first. */
 const PRIORITY: FollowUp[] = ['asked', 'repaid', 'open', 'letGo'];
 
-/** Shares out back pay: to the period it was said to be for, then one short by just that much, then by `PRIORITY`. */
+/**
+ * Shares out back pay: to the period that it was said to be for, then to one short by just that much, then by
+ * `PRIORITY`. What is left goes to the period that it was paid in.
+ */
 function repaidByBackPay(periods: readonly LedgerPeriod[]): Map<Comparison, Money> {
   const repaid = new Map<Comparison, Money>();
   let debts: { comparison: Comparison; left: Money }[] = [];
   for (const { checked } of periods) {
     if (!checked) continue;
+    const own = { comparison: checked.comparison, left: shortfallOf(checked.audit) };
     let backPay = backPayIn(checked.audit);
     if (backPay.gt(0)) {
       const rank = ({ comparison, left }: (typeof debts)[number]) =>
         comparison.periodStart === checked.comparison.backPayFor
           ? -1
           : PRIORITY.indexOf(comparison.followUp) + (left.equals(backPay) ? 0 : PRIORITY.length);
-      for (const debt of [...debts].sort((a, b) => rank(a) - rank(b))) {
+      for (const debt of [...[...debts].sort((a, b) => rank(a) - rank(b)), own]) {
         const share = backPay.lt(debt.left) ? backPay : debt.left;
         repaid.set(debt.comparison, share.add(repaid.get(debt.comparison) ?? 0));
         [debt.left, backPay] = [debt.left.sub(share), backPay.sub(share)];
       }
       debts = debts.filter(({ left }) => left.gt(0));
     }
-    const left = shortfallOf(checked.audit);
-    if (left.gt(0)) debts.push({ comparison: checked.comparison, left });
+    if (own.left.gt(0)) debts.push(own);
   }
   return repaid;
 }

@@ -1,6 +1,8 @@
 import { isWithin, type DateRange } from '../model/calendar';
 import type { Comparison } from '../model/comparison';
 import { onPayroll, type Log } from '../model/log';
+import type { Money } from '../model/money';
+import type { Paystub } from '../model/paystub';
 import { punchDate } from '../model/punch';
 import { covers, periodOf } from '../model/range';
 import type { Records } from '../model/records';
@@ -29,6 +31,8 @@ export interface PayrollPeriod {
   /** Those that were worked. */
   shifts: PricedShift[];
   planned: PricedShift[];
+  /** Tips that are left out, since they do not go through payroll. */
+  cashTips: Money;
   countedTwice: number;
   clockRunning: boolean;
   timecard: Timecard | undefined;
@@ -42,9 +46,9 @@ export function payrollPeriod(
   const { job } = setup;
   const pay = priceJob(job, setup, entries);
   const { otherPay } = onPayroll(pay.log);
-  const lines = datedWithin(pay.lines, period).filter(
-    (line) => line.kind !== 'otherPay' || otherPay.includes(line.pay),
-  );
+  const isOnPayroll = (line: PayLine) => line.kind !== 'otherPay' || otherPay.includes(line.pay);
+  const earned = datedWithin(pay.lines, period);
+  const lines = earned.filter(isOnPayroll);
   const shifts = datedWithin(pay.shifts, period);
   const isOwn = (roleId: string) => ofJob(setup.roles, job).some(({ id }) => id === roleId);
   return {
@@ -54,23 +58,33 @@ export function payrollPeriod(
     totals: totalsOf(lines),
     shifts: shifts.filter(isWorked),
     planned: shifts.filter((shift) => !isWorked(shift)),
+    cashTips: totalsOf(earned.filter((line) => !isOnPayroll(line))).gross,
     countedTwice: doubleCounted(shifts.filter(isWorked), setup),
     clockRunning: clocks.some(({ roleId, start }) => isOwn(roleId) && isWithin(punchDate(start), period)),
     timecard: ofJob(timecards, job).find((timecard) => covers(periodOf(timecard), period)),
   };
 }
 
+/** What the user has said of a period's stubs. */
+export type Paid = Pick<Comparison, 'stubs' | 'answers' | 'backPayFor'>;
+
+const withBackPayAsWages = (stub: Paystub): Paystub => ({
+  ...stub,
+  lines: stub.lines.filter(({ kind }) => kind !== 'backPay'),
+});
+
 export const auditOf = (
   { log, period, clockRunning, timecard }: PayrollPeriod,
-  { stubs, answers }: Pick<Comparison, 'stubs' | 'answers'>,
+  { stubs, answers, backPayFor }: Paid,
   { roles, settings }: Setup,
   country: string,
 ): Audit =>
   audit({
     log,
     period,
-    stubs,
-    answers,
+    stubs: backPayFor === period.from ? stubs.map(withBackPayAsWages) : stubs,
+    // Only payroll can settle a doubt about the workweek, so the default holds and the message asks them.
+    answers: answers.workweek === 'notSure' ? { ...answers, workweek: 'no' } : answers,
     country,
     clockRunning,
     roles: ofJob(roles, log.job),

@@ -1,4 +1,5 @@
 import { shiftIn } from '../logging/copy';
+import { plansMetBy } from '../logging/plans';
 import { isSameName, type Id } from '../model/fields';
 import type { Job } from '../model/job';
 import { addUp, groupBy } from '../model/lists';
@@ -48,10 +49,16 @@ export const groupsOf = (shifts: readonly ReadShift[], setup: Setup): RowGroup[]
     return { key, shifts: own, destination: destinationIn(named ?? setup.job, own, setup) };
   });
 
-/** The rows that overlap a saved shift. A plan does not hold back a record of what was really worked. */
-export function overlappingRows(rows: readonly ReadShift[], saved: readonly Shift[]): ReadShift[] {
-  const overlapping = overlapFinder(saved);
-  return rows.filter((row) => overlapping(row).some((shift) => row.origin === 'planned' || !isPlanned(shift)));
+/** The rows that overlap a saved shift. A plan does not hold back a record of real work, and gives way to it. */
+export function overlapsOf(rows: readonly { row: ReadShift; jobId: Id }[], saved: readonly Shift[]) {
+  const nearTo = overlapFinder(saved);
+  const found = { overlapping: [] as ReadShift[], plans: [] as Shift[] };
+  for (const { row, jobId } of rows) {
+    const near = nearTo(row);
+    if (near.some((shift) => row.origin === 'planned' || !isPlanned(shift))) found.overlapping.push(row);
+    else if (near.length > 0) found.plans.push(...plansMetBy({ ...row, jobId }, near));
+  }
+  return found;
 }
 
 /** The one write that an import is. Nothing if no row is left, or a new role still lacks its name or its rate. */

@@ -3,8 +3,10 @@ import { shortfallOf } from '../audit/ledger';
 import type { PayrollPeriod } from '../audit/payroll-period';
 import type { IsoDate } from '../model/calendar';
 import type { Comparison } from '../model/comparison';
+import { termsOn } from '../model/dated';
 import type { Money } from '../model/money';
 import { arithmeticOf, describeFinding } from '../words/findings';
+import { workweekLabel } from '../words/names';
 import type { Words } from '../words/words';
 import { findingsToAsk, timecardSentences } from './claim';
 
@@ -37,6 +39,7 @@ export function messageToPayroll(
   const { gross, netMinutes } = payroll.totals;
   const findings = findingsToAsk(audit).map((finding) => describeFinding(finding, currency, words));
   const notes = payroll.shifts.flatMap(({ shift }) => (shift.note ? `${words.day(shift.start)}: ${shift.note}` : []));
+  const terms = termsOn(payroll.log.job.terms, payroll.period.from);
   const shortfall = shortfallOf(audit);
 
   const paragraphs = [
@@ -54,6 +57,9 @@ export function messageToPayroll(
     findings.some(({ expected }) => expected.length > 0)
       ? []
       : listed(t('message.expected'), arithmeticOf(payroll.lines, currency, words)),
+    comparison.answers.workweek === 'notSure' && !terms.workweekStart
+      ? [t('message.workweek', { start: workweekLabel(terms, words) })]
+      : [],
     listed(t('message.timecard'), timecardSentences(payroll, words)),
     repaid.gt(0) ? [t('message.repaid', { repaid: money(repaid), left: money(shortfall.sub(repaid)) })] : [],
     listed(t('message.notes'), withNotes ? [...notes, comparison.note].filter(Boolean) : []),

@@ -81,6 +81,7 @@ export function readDifferential(
       specialDay,
     };
     if (!saved) return { id: stamper.newId(), jobId, name, terms: [{ from, ...terms }], archivedAt: null };
+    if (!asksFromWhen(text, saved, reader)) return { ...saved, name };
 
     // A value means nothing without its kind, nor one end of a window without the other.
     const pairs = [

@@ -40,6 +40,7 @@ export function readJob(
             ),
           ]
         : [];
-    return { put: { roles, jobs: unnamed && firstName ? [{ ...unnamed, name: firstName }, job] : [job] } };
+    const settings = saved ? [] : [{ ...setup.settings, currentJobId: job.id }];
+    return { put: { settings, roles, jobs: unnamed && firstName ? [{ ...unnamed, name: firstName }, job] : [job] } };
   });
 }

@@ -1,7 +1,8 @@
 import { object } from 'yup';
 import { changeTerms, termsOn } from '../model/dated';
-import { newRole, nextRoleColour, type Role } from '../model/role';
+import { newRole, nextRoleColour, type Role, type RolePay } from '../model/role';
 import { ofJob, type Setup, type Stamper } from '../model/setup';
+import { changedFields } from './changed-fields';
 import { fieldsFor, type Reader } from './fields';
 import { fromWhenFields, fromWhenText, type FromWhenText } from './from-when';
 import { parse, type Parsed } from './parse';
@@ -50,7 +51,14 @@ export function readRole(
   return parse(schema, text, ({ name, rate, tipCredit, from }): Role => {
     const { colour } = text;
     if (saved)
-      return { ...saved, name, colour, pay: isChange ? changeTerms(saved.pay, { rate, tipCredit }, from) : saved.pay };
+      return {
+        ...saved,
+        name,
+        colour,
+        pay: isChange
+          ? changeTerms(saved.pay, changedFields<RolePay>(termsOn(saved.pay, reader.today), { rate, tipCredit }), from)
+          : saved.pay,
+      };
     return newRole({ id: stamper.newId(), jobId, name, colour, createdAt: stamper.now }, { rate, tipCredit });
   });
 }

@@ -17,11 +17,10 @@ export interface TermsForm<Text> {
 
 const termsForm = <Text>(form: TermsForm<Text>) => form;
 
-/** A change for all shifts touches only the fields that were edited. One from a date means all that the form shows. */
-function changed(job: Job, terms: Partial<JobTerms>, from: IsoDate | null, { today }: Reader): Job {
-  const change = from === null ? changedFields<JobTerms>(termsOn(job.terms, today), terms) : terms;
-  return { ...job, terms: changeTerms(job.terms, Object.keys(change).length > 0 ? change : terms, from) };
-}
+const changed = (job: Job, terms: Partial<JobTerms>, from: IsoDate | null, { today }: Reader): Job => ({
+  ...job,
+  terms: changeTerms(job.terms, changedFields<JobTerms>(termsOn(job.terms, today), terms), from),
+});
 
 export const overtimeForm = termsForm({
   text: (terms, _job, { words }) => ({

@@ -78,5 +78,9 @@ test('a backdated raise stops at the next raise, and leaves typed rates', () => 
     shiftOn('2027-01-06', '09:00-17:00', { rate: '30', rateTyped: true }),
     shiftOn('2027-01-07', '09:00-17:00', { rate: '23' }),
   ];
-  expect(repricedBy(before, after, shifts)).toEqual([{ ...shifts[1], rate: '21' }]);
+  const leave = { date: '2027-01-06', roleId: role.id, hours: '8', rate: '20.00' };
+  expect(repricedBy(before, after, { shifts, otherPay: [leave] })).toEqual({
+    shifts: [{ ...shifts[1], rate: '21' }],
+    otherPay: [{ ...leave, rate: '21' }],
+  });
 });

@@ -1,4 +1,4 @@
-import type { Timestamp } from '../model/fields';
+import type { Id, Timestamp } from '../model/fields';
 import { instantAt, instantOf } from '../model/punch';
 import { elapsedMinutes, isPlanned, sharedMinutes, type Shift, type Span } from '../model/shift';
 
@@ -15,7 +15,12 @@ export const confirmed = (shift: Shift, now: Timestamp): Shift => ({
 });
 
 /** The plans that a newly logged shift takes the place of: those of its job that it covers for the most part. */
-export const plansMetBy = (shift: Shift, others: readonly Shift[]): Shift[] =>
+export const plansMetBy = (
+  shift: Span & Pick<Shift, 'jobId' | 'origin'> & { id?: Id },
+  others: readonly Shift[],
+): Shift[] =>
   others
-    .filter((other) => isPlanned(other) && other.id !== shift.id && other.jobId === shift.jobId)
+    .filter(
+      (other) => shift.origin !== 'planned' && isPlanned(other) && other.id !== shift.id && other.jobId === shift.jobId,
+    )
     .filter((plan) => sharedMinutes(plan, shift) * 2 > elapsedMinutes(plan));

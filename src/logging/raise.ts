@@ -1,16 +1,28 @@
+import type { IsoDate } from '../model/calendar';
 import { termsOn } from '../model/dated';
-import { exact } from '../model/money';
+import type { Id } from '../model/fields';
+import { exact, type Decimal } from '../model/money';
 import type { Role, RolePay } from '../model/role';
-import type { Shift } from '../model/shift';
+import type { Entries } from '../model/setup';
 
-export const paysAlike = (a: RolePay, b: RolePay): boolean =>
-  exact(a.rate).equals(exact(b.rate)) && exact(a.tipCredit ?? '0').equals(exact(b.tipCredit ?? '0'));
+const differ = (a: Decimal | null, b: Decimal | null): boolean => !exact(a ?? '0').equals(exact(b ?? '0'));
 
-/** The shifts that a change to a role's pay reaches, at their new pay. A rate that the user typed stays. */
-export const repricedBy = (before: Role, after: Role, shifts: readonly Shift[]): Shift[] =>
-  shifts.flatMap((shift) => {
-    const pay = termsOn(after.pay, shift.start);
-    if (shift.roleId !== after.id || paysAlike(pay, termsOn(before.pay, shift.start))) return [];
-    const repriced = { ...shift, rate: shift.rateTyped ? shift.rate : pay.rate, tipCredit: pay.tipCredit };
-    return paysAlike(repriced, shift) ? [] : repriced;
-  });
+/** The entries that a change to a role's pay reaches, at their new pay. A rate that the user typed stays. */
+export function repricedBy(before: Role, after: Role, { shifts, otherPay }: Entries): Entries {
+  function newPayOn(date: IsoDate, roleId: Id | null): RolePay[] {
+    const pay = termsOn(after.pay, date);
+    return roleId === after.id && pay !== termsOn(before.pay, date) ? [pay] : [];
+  }
+  return {
+    shifts: shifts.flatMap((shift) =>
+      newPayOn(shift.start, shift.roleId)
+        .map(({ rate, tipCredit }) => ({ ...shift, rate: shift.rateTyped ? shift.rate : rate, tipCredit }))
+        .filter(({ rate, tipCredit }) => differ(rate, shift.rate) || differ(tipCredit, shift.tipCredit)),
+    ),
+    otherPay: otherPay.flatMap((pay) =>
+      newPayOn(pay.date, pay.roleId)
+        .filter(({ rate }) => differ(rate, pay.rate))
+        .map(({ rate }) => ({ ...pay, rate })),
+    ),
+  };
+}

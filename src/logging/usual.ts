@@ -21,6 +21,9 @@ const patternKey = (shift: Shift): string =>
     [...shift.differentialsOff].sort(),
   ]);
 
+/** A copy of a plan or of a guess would pass for a record. */
+export const hasKnownTimes = (shift: Shift): boolean => !isPlanned(shift) && shift.origin !== 'estimated';
+
 /** Leaves out shifts whose role is not among these. */
 export const patternsOf = (shifts: readonly Shift[], roles: readonly Role[]): Pattern[] =>
   shifts.flatMap((shift) => {
@@ -30,7 +33,7 @@ export const patternsOf = (shifts: readonly Shift[], roles: readonly Role[]): Pa
 
 /** The different patterns among some recent shifts: the commonest first, then the latest. */
 export function usualPatterns(recent: readonly Shift[], roles: readonly Role[]): Pattern[] {
-  const known = recent.filter((shift) => !isPlanned(shift) && shift.origin !== 'estimated');
+  const known = recent.filter(hasKnownTimes);
   const groups = [...groupBy(known.sort(compareShifts).reverse(), patternKey).values()];
   const ranked = groups.sort((a, b) => b.length - a.length || compareShifts(b[0], a[0]));
   return patternsOf(

@@ -59,3 +59,9 @@ export function changeTerms<Terms extends object>(
     return { ...entry, ...Object.fromEntries(fields.map((field) => [field, change[field]])), from: entry.from };
   });
 }
+
+/** Takes back the entry of a date, so that the one before it runs on. The first entry only loses its date. */
+export const withoutEntry = <Terms>([first, ...later]: History<Terms>, from: IsoDate): History<Terms> => [
+  first.from === from ? { ...first, from: null } : first,
+  ...later.filter((entry) => entry.from !== from),
+];

@@ -32,7 +32,7 @@ export interface ShiftText extends SpanText {
   note: string;
 }
 
-/** The editor's unsaved text, kept in case the app is killed. Its id is the shift's, or `new`, or `clock`. */
+/** The editor's unsaved text, kept in case the app is killed. Its id is that of the shift or the clock it is for, or `new`. */
 export interface Draft {
   id: Id;
   text: ShiftText;

@@ -73,6 +73,8 @@ export const BASIC_OVERTIME: OvertimeTerms = {
   overnight: 'whole',
 };
 
+export const OVERTIME_FIELDS = Object.keys(BASIC_OVERTIME) as (keyof OvertimeTerms)[];
+
 /** A job on the basic rules, paid weekly from a Monday. */
 export function newJob(given: Pick<Job, 'id' | 'currency' | 'createdAt'>): Job {
   const schedule: PaySchedule = { type: 'weekly', anchor: weekOf(given.createdAt).from, startDays: [1, 16] };

@@ -72,3 +72,14 @@ export const logOf = (job: Job, { differentials }: Setup, { shifts, otherPay }: 
   shifts: ofJob(shifts, job),
   otherPay: ofJob(otherPay, job),
 });
+
+function replacing<Item extends { id: Id }>(saved: readonly Item[], changed: readonly Item[] = []): Item[] {
+  const ids = new Set(changed.map(({ id }) => id));
+  return [...saved.filter(({ id }) => !ids.has(id)), ...changed];
+}
+
+/** The entries, with these in place of their saved selves. */
+export const withEntries = (saved: Entries, changed: Partial<Entries>): Entries => ({
+  shifts: replacing(saved.shifts, changed.shifts),
+  otherPay: replacing(saved.otherPay, changed.otherPay),
+});

@@ -4,7 +4,7 @@ import type { Job } from '../model/job';
 import { groupBy } from '../model/lists';
 import { earned, type Log } from '../model/log';
 import { wallTimeOf } from '../model/punch';
-import { jobOf, logOf, type Entries, type Setup } from '../model/setup';
+import { jobOf, logOf, withEntries, type Entries, type Setup } from '../model/setup';
 import { compareShifts, isPlanned, type Shift, type ShiftTimes } from '../model/shift';
 import { isShiftLine, type PayLine, type ShiftLine } from './line';
 import { minutesCountedTwice, overlapFinder } from './overlaps';
@@ -73,15 +73,11 @@ export function priceJob(job: Job, setup: Setup, entries: Entries): JobPay {
   return { log, lines, forecast, shifts };
 }
 
-/** The entries with these shifts in place of their saved selves. */
-export function withShifts(entries: Entries, shifts: readonly Shift[]): Entries {
-  const ids = new Set(shifts.map(({ id }) => id));
-  return { ...entries, shifts: [...entries.shifts.filter(({ id }) => !ids.has(id)), ...shifts] };
-}
-
 /** Prices an unsaved shift inside its week. */
 export const priceDraft = (draft: Shift, setup: Setup, entries: Entries): PricedShift | undefined =>
-  priceJob(jobOf(setup, draft), setup, withShifts(entries, [draft])).shifts.find(({ shift }) => shift === draft);
+  priceJob(jobOf(setup, draft), setup, withEntries(entries, { shifts: [draft] })).shifts.find(
+    ({ shift }) => shift === draft,
+  );
 
 export const isWorked = ({ shift }: PricedShift): boolean => !isPlanned(shift);
 

@@ -3,6 +3,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { DOUBLE_TAP_MS } from './double-tap';
 import { Fill } from './layout';
 import { PressedContext } from './press';
 import { Text } from './text';
@@ -30,13 +31,14 @@ interface SheetProps {
 function Sheet({ title, closeLabel, onClose, children }: SheetProps) {
   const { scrim, ground, rule } = useColours();
   const insets = useSafeAreaInsets();
+  const [openedAt] = useState(() => performance.now());
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: scrim }]}>
         <View
           style={{ flexGrow: 1, minHeight: insets.top + space.xxl }}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={() => performance.now() - openedAt > DOUBLE_TAP_MS && onClose()}
         />
         <View style={[styles.sheet, { backgroundColor: ground, borderColor: rule, paddingBottom: insets.bottom }]}>
           <PressedContext value={undefined}>

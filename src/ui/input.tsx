@@ -1,5 +1,5 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Stack } from './layout';
 import { Small, Text, type } from './text';
 import { RADIUS, space, TARGET, useColours } from './theme';
@@ -20,7 +20,12 @@ export function Remark({ error, hint, id }: { error?: string; hint?: string; id?
 const KEYPADS = {
   text: {},
   decimal: { keyboardType: 'decimal-pad' },
-  figures: { keyboardType: 'numbers-and-punctuation', autoCorrect: false, autoCapitalize: 'none' },
+  figures: {
+    // Android has no such keyboard. Its nearest is this one, with the digits on top.
+    keyboardType: Platform.select({ android: 'visible-password', default: 'numbers-and-punctuation' } as const),
+    autoCorrect: false,
+    autoCapitalize: 'none',
+  },
 } satisfies Record<string, TextInputProps>;
 
 export interface InputProps extends Omit<TextInputProps, 'style' | 'keyboardType'> {

@@ -1,5 +1,6 @@
 import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { isSecondTap } from './double-tap';
 import { TARGET } from './theme';
 
 /** While the promise that an action returns is pending, further taps do nothing. */
@@ -10,12 +11,14 @@ export const PressedContext = createContext<((control: View | null) => void) | u
 
 export interface PressProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress: Action;
+  /** For a control that is meant to be tapped quickly, again and again. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** What every control is made of: large enough for a thumb, dimmed when pressed, and proof against a double tap. */
-export function Press({ onPress, role = 'button', disabled, style, ...props }: PressProps) {
+export function Press({ onPress, repeatable, role = 'button', disabled, style, ...props }: PressProps) {
   const control = useRef<View>(null);
   const busy = useRef(false);
   const notePressed = use(PressedContext);
@@ -49,7 +52,9 @@ export function Press({ onPress, role = 'button', disabled, style, ...props }: P
       ref={control}
       role={role}
       disabled={disabled}
-      onPress={() => void press()}
+      onPress={(event) => {
+        if (!isSecondTap(event) || repeatable) void press();
+      }}
       style={({ pressed }) => [
         { minHeight: TARGET, minWidth: TARGET, opacity: disabled ? 0.45 : pressed ? 0.6 : 1 },
         style,

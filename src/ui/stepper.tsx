@@ -26,7 +26,7 @@ export function Stepper({ title, detail, previous, next, current }: Props) {
   );
   return (
     <View style={styles.stepper}>
-      <IconButton icon="chevron-back" {...previous} />
+      <IconButton repeatable icon="chevron-back" {...previous} />
       {current ? (
         <Press onPress={current.onPress} style={styles.middle}>
           {heading}
@@ -40,7 +40,7 @@ export function Stepper({ title, detail, previous, next, current }: Props) {
           {detail ? <Small align="center">{detail}</Small> : null}
         </View>
       )}
-      <IconButton icon="chevron-forward" {...next} />
+      <IconButton repeatable icon="chevron-forward" {...next} />
     </View>
   );
 }

@@ -31,6 +31,8 @@ function keyOf(finding: Finding) {
       return finding.sign;
     case 'missingShift':
       return finding.part === 'whole' ? finding.cause : finding.part;
+    case 'differentialMissing':
+      return finding.differentials.length > 0 ? finding.cause : 'mealPremiumMissing';
     case 'automaticLunch':
       return finding.each === null ? 'breakTwice' : finding.cause;
     case 'overtimeOnBaseRate':

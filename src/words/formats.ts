@@ -134,7 +134,10 @@ function twelveHourClock(tag: string) {
 function duration(exactMinutes: number): string {
   const minutes = Math.round(Math.abs(exactMinutes));
   const hours = Math.floor(minutes / 60);
-  return [hours > 0 && `${hours} h`, (minutes % 60 > 0 || hours === 0) && `${minutes % 60} min`]
+  return [
+    hours > 0 && `${hours}${NO_BREAK_SPACE}h`,
+    (minutes % 60 > 0 || hours === 0) && `${minutes % 60}${NO_BREAK_SPACE}min`,
+  ]
     .filter(Boolean)
     .join(' ');
 }

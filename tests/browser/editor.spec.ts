@@ -8,14 +8,14 @@ test('a wrong field says how to fix it, and a failed write keeps the form', asyn
   await expect(app.field('End time')).toHaveAccessibleDescription('Enter a time such as 9, 1730 or 5:30p.');
   await expect(app.field('Rate')).toHaveValue('20 50');
   await app.fill({ 'End time': '5', Rate: '20,50' });
-  await app.tap('Did you mean 5:00 PM the same day?');
+  await app.tap('Did you mean 5:00 PM?');
 
   await app.fail('disk');
   await app.tap('Save');
   await expect(app.text('Not saved — try again')).toBeVisible();
   await expect(app.field('Note')).toHaveValue('Opened up');
   await app.fail('');
-  await app.button('Save').evaluate((button) => [button.click(), button.click()]);
+  await app.button('Save').dblclick();
   await expect(app.row('Mon, Jan 4')).toContainText('164.00');
   await app.tab('Period');
   await app.expectFigures({ 'Net hours': '8.00 h' });

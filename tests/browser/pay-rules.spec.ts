@@ -82,6 +82,7 @@ test('30 hours at one job and 15 at another earn no overtime', async ({ app }) =
     await app.save();
   }
   await app.tab('Period');
+  await app.choose('First job');
   await app.expectFigures({ 'Net hours': '30.00 h', 'Overtime hours': '0.00 h', 'Gross total': '$600.00' });
   await app.choose('Diner');
   await app.expectFigures({ 'Net hours': '15.00 h', 'Overtime hours': '0.00 h', 'Gross total': '$270.00' });

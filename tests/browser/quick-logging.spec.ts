@@ -71,7 +71,7 @@ test('a running shift survives a reload, and clocks out after midnight', async (
   await page.reload();
   await expect(app.text('$80.00')).toBeVisible();
   await app.setClock('2027-01-08T23:30:00-05:00');
-  await app.tap('End break');
+  await app.button('End break').dblclick({ delay: 120 });
   await expect(app.button('Start break')).toBeVisible();
   await app.setClock('2027-01-09T03:00:00-05:00');
   await app.tap('Clock out');

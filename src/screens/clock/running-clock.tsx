@@ -3,7 +3,7 @@ import { shiftIn } from '../../logging/copy';
 import { timesProblem } from '../../logging/times';
 import type { Clock } from '../../model/clock';
 import { ZERO } from '../../model/money';
-import { instantAt, punchDate, punchTime } from '../../model/punch';
+import { instantAt, punchDate, punchTime, type Punch } from '../../model/punch';
 import { oneDay } from '../../model/range';
 import { jobOf, roleOf } from '../../model/setup';
 import { isOverADay } from '../../model/shift';
@@ -46,6 +46,15 @@ export function RunningClock({ clock }: { clock: Clock }) {
     role && loaded && !isForgotten ? priceDraft(shiftIn(role, soFar, stamper), setup, loaded.entries) : undefined;
   const enterEnd = () => routes.navigate('ShiftEditor', { clock });
 
+  const since = (punch: Punch) => ({ day: words.day(punch), time: words.time(punchTime(punch)) });
+
+  /** A break that was never ended would leave the rest of the shift unpaid. */
+  const endsOnBreak = (start: Punch) =>
+    ask.choose({ title: t('clock.onBreak', since(start)), text: t('clock.unpaidSince') }, [
+      { value: true, label: t('clock.out'), kind: 'primary' },
+      { value: false, label: t('clock.enterEnd') },
+    ]);
+
   async function clockOut() {
     const times = timesSoFar(clock, device.now());
     const problem = timesProblem(times)?.code;
@@ -53,15 +62,18 @@ export function RunningClock({ clock }: { clock: Clock }) {
       const question = { title: t('clock.nothingTitle'), text: t('clock.nothing'), cancel: t('clock.keepRunning') };
       if (await ask.confirm(question, t('form.discard'), 'danger'))
         await save({ remove: STOP_CLOCK }, { done: t('clock.discarded') });
-    } else if (problem || !role) enterEnd();
-    else
-      await saveShift(
-        { ...shiftIn(role, times, stamper), origin: 'clocked' },
-        { remove: STOP_CLOCK, done: t('clock.saved'), enterEnd },
-      );
+      return;
+    }
+    if (problem || !role) {
+      enterEnd();
+      return;
+    }
+    const endsNow = !clock.onBreakSince || (await endsOnBreak(clock.onBreakSince));
+    if (endsNow === false) enterEnd();
+    const shift = { ...shiftIn(role, times, stamper), origin: 'clocked' } as const;
+    if (endsNow) await saveShift(shift, { remove: STOP_CLOCK, done: t('clock.saved'), enterEnd });
   }
 
-  const since = (punch: string) => ({ day: words.day(punch), time: words.time(punchTime(punch)) });
   const status = clock.onBreakSince
     ? t('clock.onBreak', since(clock.onBreakSince))
     : t('clock.since', since(clock.start));

@@ -13,7 +13,7 @@ import { capitalised, dotted, stubLineName } from '../../words/names';
 import { useWords } from '../app/session';
 import { useShowWorking } from '../working/use-show-working';
 
-/** Why the stub differs. Its children are the open question, if there is one. */
+/** Why the stub differs. Its children are what the user can do about it. */
 export function AuditSection({
   audit,
   payroll: { log, lines },

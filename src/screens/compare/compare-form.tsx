@@ -21,6 +21,7 @@ import { EDITED, useText, useTextForm } from '../forms/use-text-form';
 import { useAsk } from '../parts/ask';
 import { CountedTwice, Disclaimer } from '../parts/disclaimer';
 import { AuditSection } from './audit-section';
+import { BackPayField } from './back-pay-field';
 import { GapTable } from './gap-table';
 import { OpenQuestion } from './open-question';
 import { StubFields } from './stub-fields';
@@ -82,7 +83,10 @@ export function CompareForm({ payroll, comparisons, onMove }: Props) {
       estimate,
       savedAt: stamper.now,
     };
-    return save({ put: { comparisons: [comparison] }, remove: { comparisons: others.map((each) => each.id) } });
+    return save(
+      { put: { comparisons: [comparison] }, remove: { comparisons: others.map((each) => each.id) } },
+      { done: others.length > 0 ? t('compare.replaced') : undefined },
+    );
   }
 
   async function onDelete() {
@@ -111,19 +115,27 @@ export function CompareForm({ payroll, comparisons, onMove }: Props) {
         />
       )}
       <UnconfirmedPlans planned={payroll.planned} />
+      {payroll.cashTips.gt(0) && (
+        <Notice text={t('compare.cashTips', { amount: words.money(payroll.cashTips, job.currency) })} />
+      )}
       <StubFields form={form} payroll={payroll} />
+      <BackPayField
+        form={form}
+        period={period}
+        surplus={verdict?.gap.label === 'over' && verdict.audit.gap.gt(0) ? verdict.audit.gap : undefined}
+      />
+      {verdict?.audit.question && (
+        <OpenQuestion
+          question={verdict.audit.question}
+          job={job}
+          onMove={onMove}
+          onAnswer={(code, answer) => form.setValue(`answers.${code}`, answer, EDITED)}
+        />
+      )}
       {verdict && (
         <>
           <GapTable gap={verdict.gap} payroll={payroll} />
           <AuditSection audit={verdict.audit} payroll={payroll}>
-            {verdict.audit.question && (
-              <OpenQuestion
-                question={verdict.audit.question}
-                job={job}
-                onMove={onMove}
-                onAnswer={(code, answer) => form.setValue(`answers.${code}`, answer, EDITED)}
-              />
-            )}
             {shortfallOf(verdict.audit).gt(0) && (
               <Button
                 icon="chatbox-outline"

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { blankLine, type Entered, type StubsText } from '../../forms/paystub-form';
 import { addDays, ALL_DATES, type DateRange } from '../../model/calendar';
-import { STUB_LINE_KINDS } from '../../model/paystub';
+import { STUB_LINE_KINDS, type StubLineKind } from '../../model/paystub';
 import { Button, IconButton } from '../../ui/button';
 import { Chip, ChipGroup } from '../../ui/choice';
 import { Card, Fill, Inline } from '../../ui/layout';
@@ -33,11 +33,11 @@ function useLastLines({ from }: DateRange) {
 }
 
 export function LineFields({
-  control,
+  form: { control, setValue },
   stub,
   period,
 }: {
-  control: StubsForm['control'];
+  form: StubsForm;
   stub: number;
   period: DateRange;
 }) {
@@ -45,6 +45,13 @@ export function LineFields({
   const { t } = words;
   const { fields, append, remove } = useFieldArray({ control, name: `stubs.${stub}.lines` });
   const lastLines = useLastLines(period);
+
+  function addLine(kind: StubLineKind) {
+    append(blankLine({ kind, label: '' }));
+    // Back pay on a period's second stub most likely corrects its first.
+    if (kind === 'backPay' && stub > 0) setValue('backPayFor', period.from);
+  }
+
   return (
     <>
       {fields.length === 0 && lastLines.length > 0 && (
@@ -80,7 +87,7 @@ export function LineFields({
       })}
       <ChipGroup label={t('compare.addLine')}>
         {STUB_LINE_KINDS.map((kind) => (
-          <Chip key={kind} label={stubLineName(kind, words)} onPress={() => append(blankLine({ kind, label: '' }))} />
+          <Chip key={kind} label={stubLineName(kind, words)} onPress={() => addLine(kind)} />
         ))}
       </ChipGroup>
     </>

@@ -7,11 +7,11 @@ import { Section } from '../../ui/layout';
 import { useWords } from '../app/session';
 import { SideBySide } from '../forms/field-groups';
 import { HoursField, TextField } from '../forms/fields';
-import { BackPayField } from './back-pay-field';
 import { LineFields, type StubsForm } from './line-fields';
 
-export function StubFields({ form: { control, formState }, payroll }: { form: StubsForm; payroll: PayrollPeriod }) {
+export function StubFields({ form, payroll }: { form: StubsForm; payroll: PayrollPeriod }) {
   const { t } = useWords();
+  const { control, formState } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'stubs' });
   const stubs = useWatch({ control, name: 'stubs' });
   return (
@@ -35,7 +35,7 @@ export function StubFields({ form: { control, formState }, payroll }: { form: St
               label={count > 0 ? t('compare.lines', { count }) : t('compare.addLines')}
               inUse={Boolean(formState.errors.stubs?.[index]?.lines)}
             >
-              <LineFields control={control} stub={index} period={payroll.period} />
+              <LineFields form={form} stub={index} period={payroll.period} />
               {index === fields.length - 1 && (
                 <Button kind="quiet" icon="add" label={t('compare.addStub')} onPress={() => append(BLANK_STUB)} />
               )}
@@ -50,9 +50,6 @@ export function StubFields({ form: { control, formState }, payroll }: { form: St
           </Section>
         );
       })}
-      {stubs.some(({ lines }) => lines.some(({ kind }) => kind === 'backPay')) && (
-        <BackPayField control={control} period={payroll.period} />
-      )}
     </>
   );
 }

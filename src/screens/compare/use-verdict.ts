@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import type { Audit, Outcome } from '../../audit/finding';
 import { gapOf, type Gap } from '../../audit/gap';
-import { auditOf, type PayrollPeriod } from '../../audit/payroll-period';
-import type { Comparison } from '../../model/comparison';
+import { auditOf, type Paid, type PayrollPeriod } from '../../audit/payroll-period';
 import type { Money } from '../../model/money';
 import type { Tone } from '../../ui/theme';
 import { verdictSentence } from '../../words/findings';
@@ -26,10 +25,7 @@ export interface Verdict {
 }
 
 /** What a comparison leads with: the audit's answer, or the plain gap while the audit has none. */
-export function useVerdict(
-  payroll: PayrollPeriod | undefined,
-  paid: Pick<Comparison, 'stubs' | 'answers'> | undefined,
-): Verdict | undefined {
+export function useVerdict(payroll: PayrollPeriod | undefined, paid: Paid | undefined): Verdict | undefined {
   const words = useWords();
   const setup = useSetup();
   const { country } = useDevice().locale();

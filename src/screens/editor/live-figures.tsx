@@ -1,7 +1,7 @@
 import type { Parsed } from '../../forms/parse';
 import type { ShiftText } from '../../model/draft';
 import { earned } from '../../model/log';
-import { instantOf, offsetOf } from '../../model/punch';
+import { instantAt, instantOf, offsetOf } from '../../model/punch';
 import { oneDay } from '../../model/range';
 import { logOf } from '../../model/setup';
 import { isPlanned, type Shift } from '../../model/shift';
@@ -33,7 +33,7 @@ export function LiveFigures({
   const { words, today } = useReader();
   const { t } = words;
   const setup = useSetup();
-  const { zone } = useDevice().locale();
+  const device = useDevice();
   const text = useText(control);
   const date = readDate(text.date, words.dateOrder, today) ?? today;
   const loaded = useEntries(oneDay(date));
@@ -68,7 +68,8 @@ export function LiveFigures({
         }),
       offsetOf(draft.start) !== offsetOf(draft.end) && t('editor.clockChange'),
       breakGuessMatters(earned(logOf(job, setup, entries)), draft) && t('editor.breakGuess'),
-      draft.zone !== zone && t('editor.otherZone', { zone: draft.zone }),
+      instantOf(draft.start) > instantAt(device.now()) && t('editor.notStarted'),
+      draft.zone !== device.locale().zone && t('editor.otherZone', { zone: draft.zone }),
     ]
       .filter(Boolean)
       .join(' ');

@@ -8,6 +8,7 @@ import type { ShiftText } from '../../model/draft';
 import type { Id } from '../../model/fields';
 import { isPlanned, type Shift } from '../../model/shift';
 import { IconButton } from '../../ui/button';
+import { Toggle } from '../../ui/choice';
 import { Notice } from '../../ui/notice';
 import { shiftLabel } from '../../words/names';
 import { useRoutes } from '../app/routes';
@@ -54,8 +55,10 @@ export function ShiftForm({ id, saved, clock, draftId, resumed, initial }: Props
   const readShift = useMemo(() => shiftReader(reader), [reader]);
   const read = (text: ShiftText) => readShift(text, { setup, saved, id, zone, now: stamper.now });
   const form = useTextForm(initial, read);
-  const [wasResumed] = useState(resumed);
-  const stopKeeping = useKeptDraft(draftId, form);
+  const [unchanged] = useState(resumed ? undefined : initial);
+  const wasResumed = !unchanged;
+  const [staysPlanned, setStaysPlanned] = useState(false);
+  const stopKeeping = useKeptDraft(draftId, form, unchanged);
   const remove = { drafts: [draftId], clocks: clock ? [clock.id] : [] };
 
   function dropDraft() {
@@ -70,7 +73,7 @@ export function ShiftForm({ id, saved, clock, draftId, resumed, initial }: Props
     if (saved && !isPlanned(saved) && isSame({ ...saved, ...shift, updatedAt: saved.updatedAt }, saved))
       return dropDraft();
     if (shift.rateTyped && shift.rate !== saved?.rate && !(await confirmRate(shift.rate))) return false;
-    return saveShift(isPlanned(shift) ? confirmed(shift, stamper.now) : shift, { saved, remove });
+    return saveShift(isPlanned(shift) && !staysPlanned ? confirmed(shift, stamper.now) : shift, { saved, remove });
   }
 
   async function onDelete() {
@@ -99,7 +102,15 @@ export function ShiftForm({ id, saved, clock, draftId, resumed, initial }: Props
       actions={actions}
     >
       {saved && <CheckedNotice shift={saved} />}
-      {saved && isPlanned(saved) && <Notice text={t('editor.planned')} />}
+      {wasResumed && <Notice text={t('editor.resumed')} />}
+      {saved && isPlanned(saved) && (
+        <Toggle
+          label={t('editor.keepPlanned')}
+          hint={t('editor.planned')}
+          value={staysPlanned}
+          onChange={setStaysPlanned}
+        />
+      )}
       <LiveFigures control={form.control} read={read} />
       <TimeFields form={form} />
       <BreakFields form={form} />

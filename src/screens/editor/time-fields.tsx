@@ -14,6 +14,8 @@ import { EDITED, type TextForm } from '../forms/use-text-form';
 
 export type ShiftTextForm = TextForm<ShiftText, Shift>;
 
+const HALF_A_DAY = 12 * 60;
+
 interface PunchProps {
   control: ShiftTextForm['control'];
   name: `${'' | `breaks.${number}.`}${'start' | 'end'}`;
@@ -51,9 +53,9 @@ export function TimeFields({ form: { control, setValue } }: { form: ShiftTextFor
   const endDate = date && addDays(date, overnight ? 1 : 0);
 
   // "9" to "5" reads as 20 hours, and is almost always meant as 8.
-  const afternoon =
-    overnight && end < '12' && /^[1-9][\d:.]*$/.test(endText) ? clockTimeOf(minutesOf(end) + 12 * 60) : '';
-  const suggested = start && afternoon > start ? words.time(afternoon) : undefined;
+  const isDoubtful =
+    overnight && end < '13' && /^[1-9][\d:.]*$/.test(endText) && minutesOf(start) - minutesOf(end) < HALF_A_DAY;
+  const suggested = isDoubtful ? words.time(clockTimeOf(minutesOf(end) + HALF_A_DAY)) : undefined;
 
   return (
     <Stack>

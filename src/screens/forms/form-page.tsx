@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Button, IconButton, type ButtonProps } from '../../ui/button';
 import type { Action } from '../../ui/press';
@@ -8,6 +8,7 @@ import { useRoutes } from '../app/routes';
 import { useWords } from '../app/session';
 import { useAsk } from '../parts/ask';
 import { Page } from '../parts/page';
+import { useShowToast } from '../parts/toast';
 import type { TextForm } from './use-text-form';
 
 /** Closes a form's screen without a question. */
@@ -73,6 +74,9 @@ export function FormPage<Text extends FieldValues, Value>({
 }: Props<Text, Value>) {
   const { t } = useWords();
   const { errors } = useFormState({ control: form.control });
+  const showToast = useShowToast();
+  // An Undo from before could take away the very record that the form is for.
+  useEffect(() => showToast(undefined), [showToast]);
 
   async function submit() {
     let saved = false;

@@ -1,5 +1,5 @@
 import { firstValueFrom } from 'rxjs';
-import { importChanges, overlappingRows, type RowGroup } from '../../files/import-plan';
+import { importChanges, overlapsOf, type RowGroup } from '../../files/import-plan';
 import type { ReadShift } from '../../files/timesheet/reading';
 import { ALL_DATES, dayOf } from '../../model/calendar';
 import type { ImportBatch } from '../../model/import-batch';
@@ -16,19 +16,17 @@ import { addMinutes, amountIn, type Tally } from '../../pay/tally';
 import { DAYS_AT_ONCE, sweep, type Books } from '../data/load';
 import { runSteps } from '../data/run-steps';
 
-async function loadOverlapping(
-  { store }: Books,
-  rows: readonly ReadShift[],
-  onProgress: OnProgress,
-): Promise<ReadShift[]> {
-  const pieces = [...groupBy(rows, ({ start }) => Math.floor(dayOf(start) / DAYS_AT_ONCE))].sort(([a], [b]) => a - b);
+/** The rows that overlap saved shifts, and the plans that the other rows show to have been worked. */
+async function loadOverlaps({ store }: Books, groups: readonly RowGroup[], onProgress: OnProgress) {
+  const rows = groups.flatMap(({ shifts, destination: { jobId } }) => shifts.map((row) => ({ row, jobId })));
+  const pieces = [...groupBy(rows, ({ row }) => Math.floor(dayOf(row.start) / DAYS_AT_ONCE))].sort(([a], [b]) => a - b);
   const found = [];
   for (const [, piece] of pieces) {
-    const range = widened(rangeOver(piece.map(({ start }) => punchDate(start))) ?? ALL_DATES, 2);
-    found.push(overlappingRows(piece, await firstValueFrom(store.within('shifts', range))));
+    const range = widened(rangeOver(piece.map(({ row }) => punchDate(row.start))) ?? ALL_DATES, 2);
+    found.push(overlapsOf(piece, await firstValueFrom(store.within('shifts', range))));
     onProgress(found.length / pieces.length);
   }
-  return found.flat();
+  return { overlapping: found.flatMap(({ overlapping }) => overlapping), plans: found.flatMap(({ plans }) => plans) };
 }
 
 export interface ImportRequest {
@@ -47,11 +45,7 @@ export async function loadImport(
   onProgress?: OnProgress,
 ) {
   const { setup } = books;
-  const overlapping = await loadOverlapping(
-    books,
-    groups.flatMap(({ shifts }) => shifts),
-    partOf(onProgress, 0, 0.5),
-  );
+  const { overlapping, plans } = await loadOverlaps(books, groups, partOf(onProgress, 0, 0.5));
   const leftOut = new Set(skipOverlaps ? overlapping : []);
   const changes = await runSteps(
     importChanges(groups, { leftOut, ...options }, setup, stamper),
@@ -68,7 +62,12 @@ export async function loadImport(
     });
     return { job, minutes, basePay: amountIn(basePay) };
   });
-  return { changes, shifts, overlapping, totals };
+  return {
+    changes: changes && { ...changes, remove: { shifts: plans.map(({ id }) => id) } },
+    shifts,
+    overlapping,
+    totals,
+  };
 }
 
 const isEditedSince = ({ origin, createdAt, updatedAt }: Shift): boolean =>

@@ -2,16 +2,16 @@ import { readJob } from '../../forms/job-form';
 import type { Job } from '../../model/job';
 import type { Changes } from '../../model/records';
 import { ofJob } from '../../model/setup';
-import { Inline } from '../../ui/layout';
 import { Small } from '../../ui/text';
 import type { ScreenProps } from '../app/routes';
 import { useReader, useStamper } from '../app/session';
 import { isRoleInUse } from '../data/load';
 import { useBooks } from '../data/use-live';
 import { useSave } from '../data/use-save';
+import { ArchiveOrDelete } from '../forms/archive-or-delete';
 import { SideBySide } from '../forms/field-groups';
 import { TextField } from '../forms/fields';
-import { FinishButton, FormPage, useLeave } from '../forms/form-page';
+import { FormPage, useLeave } from '../forms/form-page';
 import { useConfirmRate } from '../forms/use-confirm-rate';
 import { useTextForm } from '../forms/use-text-form';
 import { useAsk } from '../parts/ask';
@@ -25,6 +25,7 @@ export function JobEditor({ route }: ScreenProps<'JobEditor'>) {
   const ask = useAsk();
   const save = useSave();
   const confirmRate = useConfirmRate();
+  const hasOther = setup.jobs.some(({ id, archived }) => !archived && id !== saved?.id);
   const namesFirst = setup.jobs.some(({ id, name }) => name === '' && id !== saved?.id);
   const initial = { name: saved?.name ?? '', firstName: namesFirst ? t('jobs.unnamed') : '', role: '', rate: '' };
   const form = useTextForm(initial, (text) => readJob(text, saved, setup, stamper, reader));
@@ -69,18 +70,12 @@ export function JobEditor({ route }: ScreenProps<'JobEditor'>) {
         <TextField control={control} name="firstName" label={t('jobs.firstName')} autoCapitalize="words" />
       )}
       {saved && (
-        <Inline>
-          <FinishButton
-            grow
-            kind="secondary"
-            label={t(saved.archived ? 'common.unarchive' : 'common.archive')}
-            finish={() => save({ put: { jobs: [{ ...saved, archived: !saved.archived }] } })}
-            leave={leave}
-          />
-          {setup.jobs.length > 1 && (
-            <FinishButton grow kind="danger" label={t('common.delete')} finish={() => remove(saved)} leave={leave} />
-          )}
-        </Inline>
+        <ArchiveOrDelete
+          archived={saved.archived}
+          onArchive={hasOther && (() => save({ put: { jobs: [{ ...saved, archived: !saved.archived }] } }))}
+          onDelete={hasOther && (() => remove(saved))}
+          leave={leave}
+        />
       )}
     </FormPage>
   );

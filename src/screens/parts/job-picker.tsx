@@ -1,5 +1,5 @@
 import { Choice } from '../../ui/choice';
-import { jobName } from '../../words/names';
+import { dotted, jobName } from '../../words/names';
 import { useSetup, useWords } from '../app/session';
 import { useSaveSettings } from '../data/use-save';
 
@@ -13,7 +13,10 @@ export function JobPicker() {
     <Choice
       hideLabel
       label={words.t('jobs.job')}
-      options={jobs.map((each) => ({ value: each.id, label: jobName(each, words) }))}
+      options={jobs.map((each) => ({
+        value: each.id,
+        label: dotted(jobName(each, words), each.archived && words.t('common.archived')),
+      }))}
       value={job.id}
       onChange={(currentJobId) => saveSettings({ currentJobId })}
     />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { rangeText } from '../../forms/range-form';
 import { readRotation } from '../../forms/rotation-form';
 import { aWeekLater } from '../../logging/repeat';
-import { patternsOf, usualPatterns } from '../../logging/usual';
+import { hasKnownTimes, patternsOf, usualPatterns } from '../../logging/usual';
 import { addDays, weekOf, type IsoDate } from '../../model/calendar';
 import { toggled } from '../../model/lists';
 import { activeRoles } from '../../model/setup';
@@ -18,6 +18,7 @@ import { useText, useTextForm } from '../forms/use-text-form';
 import { DatePicker } from '../parts/month-calendar';
 import { useRecentShifts } from '../shifts/use-recent-shifts';
 import { BatchPage } from './batch-page';
+import { RemovePlans } from './remove-plans';
 
 const WAYS = ['lastWeek', 'dates', 'rotation'] as const;
 const USUAL_CYCLES = ['5-2', '4-4', '2-2-3'];
@@ -39,7 +40,7 @@ export function RepeatScreen() {
   const rotation = readRotation(useText(control), reader);
 
   const lastWeek = weekOf(addDays(today, -7));
-  const lastWeeks = patternsOf(useWithin('shifts', lastWeek) ?? [], roles);
+  const lastWeeks = patternsOf(useWithin('shifts', lastWeek)?.filter(hasKnownTimes) ?? [], roles);
   const patterns = usualPatterns(useRecentShifts() ?? [], roles).slice(0, MOST_PATTERNS);
   const pattern = patterns[chosen];
   const dates = way === 'dates' ? picked : (rotation.value ?? []);
@@ -94,6 +95,7 @@ export function RepeatScreen() {
           </SideBySide>
         </>
       )}
+      <RemovePlans />
     </BatchPage>
   );
 }

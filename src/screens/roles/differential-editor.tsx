@@ -1,5 +1,6 @@
 import { asksFromWhen, differentialText, readDifferential } from '../../forms/differential-form';
 import { WEEKDAYS } from '../../model/calendar';
+import { withoutEntry } from '../../model/dated';
 import type { Differential } from '../../model/differential';
 import { toggled } from '../../model/lists';
 import { instantAt } from '../../model/punch';
@@ -12,9 +13,10 @@ import { readClockTime } from '../../words/read-time';
 import type { ScreenProps } from '../app/routes';
 import { useDevice, useReader, useSetup, useStamper } from '../app/session';
 import { useSave } from '../data/use-save';
+import { ArchiveOrDelete } from '../forms/archive-or-delete';
 import { FromWhenFields, SideBySide } from '../forms/field-groups';
 import { ChoiceField, optionsOf, TextField, TimeField, ToggleField } from '../forms/fields';
-import { FinishButton, FormPage, useLeave } from '../forms/form-page';
+import { FormPage, useLeave } from '../forms/form-page';
 import { EDITED, useText, useTextForm } from '../forms/use-text-form';
 import { useAsk } from '../parts/ask';
 import { DatePicker } from '../parts/month-calendar';
@@ -48,6 +50,14 @@ export function DifferentialEditor({ route }: ScreenProps<'DifferentialEditor'>)
     return (
       (await ask.confirm({ title: differential.name, text: t(`differential.${action}`) }, t(`common.${action}`))) &&
       put({ ...differential, archivedAt })
+    );
+  }
+
+  async function remove({ id, name }: Differential) {
+    const question = { title: t('common.deleteNamed', { name }), text: t('differential.delete') };
+    return (
+      (await ask.confirm(question, t('common.delete'), 'danger')) &&
+      save({ remove: { differentials: [id] } }, { done: t('differential.deleted') })
     );
   }
 
@@ -119,11 +129,16 @@ export function DifferentialEditor({ route }: ScreenProps<'DifferentialEditor'>)
       {asksFromWhen(text, saved, reader) && <FromWhenFields correcting={Boolean(saved)} control={control} />}
       {saved && (
         <>
-          <TermsHistory history={saved.terms} describe={(terms) => differentialLabel(terms, words)} />
-          <FinishButton
-            kind="secondary"
-            label={t(saved.archivedAt ? 'common.unarchive' : 'common.archive')}
-            finish={() => toggleArchived(saved)}
+          <TermsHistory
+            history={saved.terms}
+            describe={(terms) => differentialLabel(terms, words)}
+            onRemove={(from) => put({ ...saved, terms: withoutEntry(saved.terms, from) })}
+            leave={leave}
+          />
+          <ArchiveOrDelete
+            archived={saved.archivedAt !== null}
+            onArchive={() => toggleArchived(saved)}
+            onDelete={() => remove(saved)}
             leave={leave}
           />
         </>

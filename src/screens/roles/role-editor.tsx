@@ -1,10 +1,10 @@
 import { changesPay, readRole, roleText } from '../../forms/role-form';
+import { withoutEntry } from '../../model/dated';
 import { isSameName } from '../../model/fields';
 import { ROLE_COLOURS, type Role } from '../../model/role';
 import { ofJob } from '../../model/setup';
 import { Button } from '../../ui/button';
 import { Fold } from '../../ui/fold';
-import { Inline } from '../../ui/layout';
 import { payLabel } from '../../words/names';
 import type { ScreenProps } from '../app/routes';
 import { useReader, useStamper } from '../app/session';
@@ -12,9 +12,10 @@ import { isRoleInUse } from '../data/load';
 import { useBooks } from '../data/use-live';
 import { useSave } from '../data/use-save';
 import { useTask } from '../data/use-work';
+import { ArchiveOrDelete } from '../forms/archive-or-delete';
 import { FromWhenFields } from '../forms/field-groups';
 import { ChoiceField, TextField } from '../forms/fields';
-import { FinishButton, FormPage, useLeave } from '../forms/form-page';
+import { FormPage, useLeave } from '../forms/form-page';
 import { EDITED, useText, useTextForm } from '../forms/use-text-form';
 import { useAsk } from '../parts/ask';
 import { Progress } from '../parts/progress';
@@ -96,17 +97,18 @@ export function RoleEditor({ route }: ScreenProps<'RoleEditor'>) {
       </Fold>
       {saved && (
         <>
-          <TermsHistory history={saved.pay} describe={(pay) => payLabel(pay, words)} />
-          <Inline>
-            <FinishButton
-              grow
-              kind="secondary"
-              label={t(saved.archived ? 'common.unarchive' : 'common.archive')}
-              finish={() => toggleArchived(saved)}
-              leave={leave}
-            />
-            <FinishButton grow kind="danger" label={t('common.delete')} finish={() => remove(saved)} leave={leave} />
-          </Inline>
+          <TermsHistory
+            history={saved.pay}
+            describe={(pay) => payLabel(pay, words)}
+            onRemove={(from) => saveRole({ ...saved, pay: withoutEntry(saved.pay, from) })}
+            leave={leave}
+          />
+          <ArchiveOrDelete
+            archived={saved.archived}
+            onArchive={() => toggleArchived(saved)}
+            onDelete={() => remove(saved)}
+            leave={leave}
+          />
         </>
       )}
     </FormPage>

@@ -5,6 +5,7 @@ import { useWords } from '../app/session';
 import { useBooks } from '../data/use-live';
 import { useSave } from '../data/use-save';
 import type { Task } from '../data/use-work';
+import { useMayChange } from '../editor/use-checked-periods';
 import { useConfirmRate } from '../forms/use-confirm-rate';
 import { useAsk } from '../parts/ask';
 import { loadRaise } from './load-raise';
@@ -16,6 +17,7 @@ export function useSaveRole(saved: Role | undefined, task: Task): (role: Role) =
   const books = useBooks();
   const ask = useAsk();
   const save = useSave();
+  const mayChange = useMayChange();
   const confirmRate = useConfirmRate();
 
   return async (role) => {
@@ -26,7 +28,8 @@ export function useSaveRole(saved: Role | undefined, task: Task): (role: Role) =
     const raise = await task.run((onProgress) => loadRaise(books, saved, role, onProgress));
     if (!raise) return false;
     const planned = raise.shifts.filter(isPlanned);
-    const count = raise.shifts.length - planned.length;
+    const { shifts, otherPay } = raise;
+    const count = shifts.length + otherPay.length - planned.length;
     const amount = words.money(raise.backPay.abs(), jobOf(books.setup, role).currency);
     const reprice =
       count > 0 &&
@@ -41,9 +44,9 @@ export function useSaveRole(saved: Role | undefined, task: Task): (role: Role) =
           { value: false, label: t('raise.keep') },
         ],
       ));
-    if (reprice === undefined) return false;
+    if (reprice === undefined || (reprice && !(await mayChange([...shifts, ...otherPay])))) return false;
 
-    const changes = { put: { roles: [role], shifts: reprice ? raise.shifts : planned } };
+    const changes = { put: { roles: [role], ...(reprice ? { shifts, otherPay } : { shifts: planned }) } };
     const done = reprice ? t('raise.done', { count }) : undefined;
     return (await task.run((onProgress) => save(changes, { done, onProgress }))) ?? false;
   };

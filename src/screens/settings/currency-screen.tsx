@@ -1,4 +1,4 @@
-import { data as currencies } from 'currency-codes';
+import { data } from 'currency-codes';
 import { useState } from 'react';
 import type { Currency } from '../../model/money';
 import { Icon } from '../../ui/icon';
@@ -11,6 +11,9 @@ import { useSave } from '../data/use-save';
 import { useAsk } from '../parts/ask';
 import { LongList } from '../parts/long-list';
 import { Page } from '../parts/page';
+
+/** ISO 4217 lists metals and test codes under made-up countries, whose names start so. */
+const currencies = data.filter(({ countries }) => !countries[0]?.startsWith('Zz'));
 
 const COMMON = ['USD', 'CAD', 'EUR', 'GBP', 'MXN', 'AUD'];
 

@@ -58,11 +58,10 @@ export function EntryList({ items, onEndReached, children }: Props) {
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      estimatedItemSize={66}
+      estimatedItemSize={52}
       recycleItems={false}
       onEndReached={onEndReached}
       ListHeaderComponent={<Stack>{children}</Stack>}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       style={styles.list}
     />

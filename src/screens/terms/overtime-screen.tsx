@@ -1,4 +1,5 @@
 import { overtimeForm } from '../../forms/terms-forms';
+import { OVERTIME_FIELDS } from '../../model/job';
 import { Small } from '../../ui/text';
 import { limitSentences } from '../../words/rules';
 import { useWords } from '../app/session';
@@ -15,7 +16,12 @@ export function OvertimeScreen() {
   const text = useText(control);
   const off = t('overtime.off');
   return (
-    <TermsPage title={t('overtime.title')} form={form} describe={(terms) => limitSentences(terms, words).join('; ')}>
+    <TermsPage
+      title={t('overtime.title')}
+      form={form}
+      fields={OVERTIME_FIELDS}
+      describe={(terms) => limitSentences(terms, words).join('; ')}
+    >
       <Small>{t('overtime.intro')}</Small>
       <SideBySide>
         <HoursField

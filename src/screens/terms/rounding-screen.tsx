@@ -13,6 +13,7 @@ export function RoundingScreen() {
     <TermsPage
       title={t('rounding.title')}
       form={form}
+      fields={['roundingMinutes']}
       describe={({ roundingMinutes }) => roundingLabel(roundingMinutes, words)}
     >
       <ChoiceField

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { ruleSetForm } from '../../forms/terms-forms';
 import { termsOn } from '../../model/dated';
-import { RULE_SET_IDS, type RuleSetId } from '../../model/job';
+import { OVERTIME_FIELDS, RULE_SET_IDS, type RuleSetId } from '../../model/job';
 import { RULE_SETS, termsOfRuleSet } from '../../pay/rule-sets';
 import { Icon } from '../../ui/icon';
 import { Remark } from '../../ui/input';
@@ -46,7 +46,12 @@ export function RuleSetScreen() {
   );
 
   return (
-    <TermsPage title={t('rules.question')} form={form} describe={(terms) => rulesName(terms, words)}>
+    <TermsPage
+      title={t('rules.question')}
+      form={form}
+      fields={['ruleSet', ...OVERTIME_FIELDS]}
+      describe={(terms) => rulesName(terms, words)}
+    >
       <Remark hint={t('rules.invitation')} error={fieldState.error?.message} />
       {PLACES.map((country) => {
         const title = t(`rules.country.${country ?? 'other'}`);

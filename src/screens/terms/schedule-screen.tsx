@@ -15,7 +15,12 @@ export function ScheduleScreen() {
   const text = useText(control);
   const changed = scheduleForm.read(text, useSetup().job, reader).value;
   return (
-    <TermsPage title={t('schedule.title')} form={form} describe={({ schedule }) => t(`schedule.type.${schedule.type}`)}>
+    <TermsPage
+      title={t('schedule.title')}
+      form={form}
+      fields={['schedule']}
+      describe={({ schedule }) => t(`schedule.type.${schedule.type}`)}
+    >
       <ChoiceField
         control={control}
         name="type"

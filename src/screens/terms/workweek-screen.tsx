@@ -17,6 +17,7 @@ export function WorkweekScreen() {
     <TermsPage
       title={t('workweek.title')}
       form={form}
+      fields={['workweekStart', 'overnight']}
       describe={(terms) => dotted(workweekLabel(terms, words), t(`workweek.keep.${terms.overnight}`))}
     >
       <Small>{t('workweek.intro')}</Small>

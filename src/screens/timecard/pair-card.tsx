@@ -15,6 +15,7 @@ import { differenceSentence } from '../../words/findings';
 import { breaksLabel, shiftLabel, spanLabel } from '../../words/names';
 import { useSetup, useStamper, useWords } from '../app/session';
 import { useSave } from '../data/use-save';
+import { CheckedNotice } from '../editor/checked-notice';
 import { useSaveShift } from '../editor/use-save-shift';
 import { SideBySide } from '../forms/field-groups';
 import { useAsk } from '../parts/ask';
@@ -53,7 +54,7 @@ export function PairCard({ pair, log, onEdit }: { pair: ComparedShift; log: Log;
     const [changed] = withChange([saved], pair, difference);
     if (!changed) {
       const sure = await ask.confirm(
-        { title: t('editor.deleteTitle'), text: shiftLabel(saved, words) },
+        { title: t('editor.deleteTitle'), text: shiftLabel(saved, words), content: <CheckedNotice shift={saved} /> },
         t('common.delete'),
         'danger',
       );

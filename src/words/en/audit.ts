@@ -19,6 +19,12 @@ export const audit = {
     removeStub: 'Remove paystub {{number}}',
     backPay: 'Back pay',
     backPayFor: 'Which period is the back pay for?',
+    thisPeriod: 'This period',
+    earlierPeriod: 'An earlier period',
+    isBackPay: 'An earlier stub was short. Is {{amount}} of this one back pay?',
+    itIsBackPay: 'Yes, it is back pay',
+    cashTips: 'The estimate leaves out {{amount}} of tips that do not go through payroll.',
+    replaced: 'Earlier comparison replaced',
     table: 'Estimate and stub',
     both: 'Estimate {{estimate}}\nStub {{stub}}',
     notEntered: 'not entered',
@@ -32,7 +38,8 @@ export const audit = {
     plannedTitle_other: 'Did you work {{count}} planned shifts?',
     planned: 'A planned shift is not in the estimate until you confirm it.',
     replaceTitle: 'Replace an earlier comparison?',
-    replace: 'Some of these days were compared already: {{periods}}. A day can be in only one comparison.',
+    replace:
+      'Some of these days were compared already: {{periods}}. A day can be in only one comparison, so those stubs and their shortfalls will be deleted.',
     replaceYes: 'Replace it',
     deleteTitle: 'Delete this comparison?',
     deleted: 'Comparison deleted',
@@ -217,6 +224,10 @@ export const audit = {
       says: 'I expected {{expected}} an hour, and the stub fits {{paid}}, on: {{days}}.',
     },
     differentialMissing: { name: 'a missing differential', says: 'I don’t see all of my differential pay: {{names}}.' },
+    mealPremiumMissing: {
+      name: 'a missing meal premium',
+      says: 'I don’t see the extra hour for a meal break not provided, on: {{days}}.',
+    },
     otherPayMissing: { name: 'other pay left out', says: 'I don’t see all of my {{names}}.' },
     unexplained: {
       name: 'a shortfall with no usual cause',

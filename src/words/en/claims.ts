@@ -40,6 +40,7 @@ export const claims = {
     timecard: 'Where the timecard differs from my records:',
     repaid: 'I have had {{repaid}} of this as back pay, which leaves {{left}}.',
     notes: 'My notes:',
+    workweek: 'I counted the workweek from {{start}}. If ours starts at another time, please tell me when.',
     request: 'I may have missed something. Could you check, and let me know?',
     thanks: 'Thank you,',
   },

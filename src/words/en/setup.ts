@@ -37,6 +37,7 @@ export const setup = {
     choose: 'Choose when this change starts.',
     history: 'History',
     since: 'From {{date}}',
+    remove: 'Take back the change of {{date}}',
     atFirst: 'At first',
   },
   role: {
@@ -77,7 +78,8 @@ export const setup = {
     title_other: '{{count, number}} logged shifts took the old rate',
     backPay: 'At the new rate, the back pay is {{amount}}, overtime included.',
     lower: 'At the new rate, your estimates fall by {{amount}}.',
-    typedStay: 'Rates that you typed on a shift stay as they are.',
+    typedStay:
+      'Leave paid at this role’s rate is counted as a shift. Rates that you typed on a shift stay as they are.',
     reprice_one: 'Reprice {{count}} shift',
     reprice_other: 'Reprice {{count, number}} shifts',
     keep: 'Keep their old rate',
@@ -103,6 +105,8 @@ export const setup = {
     windowEnd: 'Window end',
     windowHint: 'Leave both times empty for the whole day. An end before the start is on the next day.',
     preview: 'For example, from {{opens}} to {{closes}}.',
+    delete: 'Past shifts lose it too. To keep it on them, archive it.',
+    deleted: 'Differential deleted',
     specialDay: 'Holiday or rest-day rate',
     specialDayHint: 'Under most US rules, one that adds half your rate or more is credited against overtime pay.',
     archive: 'It stays on the shifts that have already started, and ends from now.',

@@ -22,6 +22,12 @@ export const audit: Translated<typeof english> = {
     removeStub: 'Quitar talón {{number}}',
     backPay: 'Pago retroactivo (Back pay)',
     backPayFor: '¿De qué periodo es el pago retroactivo?',
+    thisPeriod: 'Este periodo',
+    earlierPeriod: 'Un periodo anterior',
+    isBackPay: 'A un talón anterior le faltó dinero. ¿{{amount}} de este son pago atrasado?',
+    itIsBackPay: 'Sí, es pago atrasado',
+    cashTips: 'El estimado no incluye {{amount}} de propinas que no pasan por nómina.',
+    replaced: 'Se reemplazó la comparación anterior',
     table: 'Estimado y talón',
     both: 'Estimado {{estimate}}\nTalón {{stub}}',
     notEntered: 'sin anotar',
@@ -35,7 +41,8 @@ export const audit: Translated<typeof english> = {
     plannedTitle_other: '¿Trabajaste {{count}} turnos planeados?',
     planned: 'Un turno planeado no entra en el estimado hasta que lo confirmes.',
     replaceTitle: '¿Reemplazar una comparación anterior?',
-    replace: 'Algunos de estos días ya se compararon: {{periods}}. Un día solo puede estar en una comparación.',
+    replace:
+      'Algunos de estos días ya se compararon: {{periods}}. Un día solo puede estar en una comparación, así que se borrarán esos talones y sus faltantes.',
     replaceYes: 'Reemplazarla',
     deleteTitle: '¿Borrar esta comparación?',
     deleted: 'Comparación borrada',
@@ -229,6 +236,10 @@ export const audit: Translated<typeof english> = {
       says: 'Esperaba {{expected}} por hora, y el talón cuadra con {{paid}}, en estos días: {{days}}.',
     },
     differentialMissing: { name: 'un diferencial que falta', says: 'No veo todo mi pago de diferenciales: {{names}}.' },
+    mealPremiumMissing: {
+      name: 'la falta de la prima por comida',
+      says: 'No veo la hora adicional por no haber tenido descanso para comer, en estos días: {{days}}.',
+    },
     otherPayMissing: {
       name: 'otros pagos sin incluir',
       says: 'No veo todo lo que esperaba por concepto de {{names, unglossed}}.',

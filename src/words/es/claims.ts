@@ -44,6 +44,8 @@ export const claims: Translated<typeof english> = {
     timecard: 'Diferencias entre la tarjeta de horas y mi registro:',
     repaid: 'De esto ya recibí {{repaid}} como pago retroactivo, así que quedan {{left}}.',
     notes: 'Mis notas:',
+    workweek:
+      'Conté la semana laboral desde el {{start}}. Si la nuestra empieza en otro momento, por favor dígame cuándo.',
     request: 'Puede que se me haya pasado algo. ¿Podría usted revisarlo y avisarme?',
     thanks: 'Gracias,',
   },

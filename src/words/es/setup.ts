@@ -40,6 +40,7 @@ export const setup: Translated<typeof english> = {
     choose: 'Elige cuándo empieza este cambio.',
     history: 'Historial',
     since: 'Desde el {{date}}',
+    remove: 'Anular el cambio del {{date}}',
     atFirst: 'Al principio',
   },
   role: {
@@ -80,7 +81,8 @@ export const setup: Translated<typeof english> = {
     title_other: '{{count, number}} turnos registrados tienen la tarifa anterior',
     backPay: 'Con la nueva tarifa, el pago retroactivo es de {{amount}}, con horas extra incluidas.',
     lower: 'Con la nueva tarifa, tus estimados bajan {{amount}}.',
-    typedStay: 'Las tarifas que escribiste en un turno quedan igual.',
+    typedStay:
+      'El permiso pagado a la tarifa de este puesto cuenta como un turno. Las tarifas que escribiste en un turno no cambian.',
     reprice_one: 'Recalcular {{count}} turno',
     reprice_other: 'Recalcular {{count, number}} turnos',
     keep: 'Dejar la tarifa anterior',
@@ -106,6 +108,8 @@ export const setup: Translated<typeof english> = {
     windowEnd: 'Fin del horario',
     windowHint: 'Deja las dos horas vacías para todo el día. Si el fin es antes del inicio, cae al día siguiente.',
     preview: 'Por ejemplo: de {{opens}} a {{closes}}',
+    delete: 'Los turnos pasados también lo pierden. Para que lo conserven, archívalo.',
+    deleted: 'Diferencial borrado',
     specialDay: 'Tarifa de feriado o día de descanso',
     specialDayHint:
       'Con casi todas las reglas de EE. UU., si suma la mitad de tu tarifa o más, cuenta como parte del pago de horas extra.',
