@@ -47,7 +47,7 @@ export function browserDevice(profile: string): Device {
     newId: randomUUID,
     locale: readLocale,
     shareFile: ({ name, mimeType, text }) => download(name, mimeType, text),
-    shareText: (text) => download('message.txt', 'text/plain', text),
+    shareText: (text) => download('message.txt', 'text/plain', text).then(() => true),
     sharePdf: ({ html }) => print(html),
     async pickFile(maxBytes) {
       const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;

@@ -2,11 +2,15 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { use, Suspense } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../src/screens/app/app';
 import { openStore } from '../src/store/store';
 import { WIDEST } from '../src/ui/theme';
 import { browserDevice } from './browser-device';
 import { withFaults } from './faults';
+
+// It is the default on a phone. Here it takes the tabs that are not shown out of the keyboard's way.
+enableScreens();
 
 /** A browser lets one tab at a time hold SQLite's files. The lock lasts as long as this tab does. */
 const isOnlyTab = () =>

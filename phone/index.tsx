@@ -15,9 +15,7 @@ const phone: Device = {
   newId: randomUUID,
   locale: readLocale,
   shareFile,
-  async shareText(message) {
-    await Share.share({ message });
-  },
+  shareText: async (message) => (await Share.share({ message })).action !== Share.dismissedAction,
   sharePdf,
   pickFile,
 };

@@ -30,7 +30,7 @@ const spreadOf = (values: number[]): number => (values.length > 0 ? Math.max(...
 
 const isWholeCents = (rate: number): boolean => Math.abs(rate * 100 - Math.round(rate * 100)) < 1e-6;
 
-export const isSameRate = (a: number, b: number): boolean => Math.abs(a - b) <= HALF_CENT;
+const isSameRate = (a: number, b: number): boolean => Math.abs(a - b) <= HALF_CENT;
 
 const straightPay = (lines: HoursLine[]): number => addUp(lines, ({ rate, minutes }) => Number(rate) * minutes) / 60;
 

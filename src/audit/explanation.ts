@@ -23,7 +23,7 @@ const DOUBT_OF_A_FURTHER_CAUSE = 2;
 
 const TABLE = Object.keys(OUTCOME_OF);
 
-export const placeInTable = ({ cause }: Reason): number => TABLE.indexOf(cause);
+const placeInTable = ({ cause }: Reason): number => TABLE.indexOf(cause);
 
 export function explanationOf(trial: Trial, fit: Fit, reading: Reading): Explanation {
   const mistakes = mistakesIn(trial);

@@ -42,7 +42,8 @@ export interface Device {
   newId: () => string;
   locale: () => DeviceLocale;
   shareFile: (file: TextFile) => Promise<void>;
-  shareText: (text: string) => Promise<void>;
+  /** Resolves to false if the phone says that the user backed out, which only iOS does. */
+  shareText: (text: string) => Promise<boolean>;
   sharePdf: (page: { name: string; html: string }) => Promise<void>;
   /** Resolves to nothing when the user backs out. */
   pickFile: (maxBytes: number) => Promise<PickedFile | undefined>;

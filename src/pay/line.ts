@@ -112,29 +112,23 @@ export const usesRegularRate = (line: HoursLine): boolean => line.rules.terms.ba
 
 export const baseOf = (line: HoursLine): Money => (usesRegularRate(line) ? line.week.regularRate : line.rate);
 
-/** `rate + (multiplier − 1) × base`, over one denominator so that it is reduced only once. */
-function withExtra(rate: Money, multiplier: Fraction, base: Money): Money {
-  const extra = { n: (multiplier.n - multiplier.d) * base.n, d: multiplier.d * base.d };
-  return new Fraction(rate.n * extra.d + extra.n * rate.d, rate.d * extra.d);
-}
+const latest = new Map<Band, { rules: Rules; base: Money; extra: Money }>();
 
-const latest = new Map<Band, { rules: Rules; rate: Money; base: Money; hourly: Money }>();
-
-/** Lines in a row mostly repeat their operands, so each band keeps its latest answer. */
-function overtimeRate(line: HoursLine): Money {
-  const { kind, rules, rate } = line;
+/** `(multiplier − 1) × base`. Lines in a row mostly repeat their operands, so each band keeps its latest answer. */
+export function extraOf(line: HoursLine): Money {
+  const { kind, rules } = line;
   const base = baseOf(line);
   const known = latest.get(kind);
-  if (known?.rules === rules && known.rate === rate && known.base === base) return known.hourly;
-  const hourly = withExtra(rate, multiplierOf(line), base);
-  latest.set(kind, { rules, rate, base, hourly });
-  return hourly;
+  if (known?.rules === rules && known.base === base) return known.extra;
+  const extra = multiplierOf(line).sub(1).mul(base);
+  latest.set(kind, { rules, base, extra });
+  return extra;
 }
 
 /** What one hour of a line is worth. */
 export function hourlyOf(line: HourlyLine): Money {
   if (line.kind === 'bonus') return line.share.mul(60, line.spreadMinutes).mul(line.factor);
-  return isPastLimit(line) ? overtimeRate(line) : line.rate;
+  return isPastLimit(line) ? line.rate.add(extraOf(line)) : line.rate;
 }
 
 export function amountOf(line: PayLine): Money {

@@ -16,7 +16,7 @@ import { sliceShifts, type Slice } from './slice';
 import { workweekOn, workweeksOver, type DaySpan } from './workweek';
 
 /** Minutes of leave that count toward a weekly limit, by the first day of their workweek. */
-export function countedLeave(otherPay: readonly OtherPay[], history: History<Rules>): Map<Day, number> {
+function countedLeave(otherPay: readonly OtherPay[], history: History<Rules>): Map<Day, number> {
   const minutes = new Map<Day, number>();
   for (const { kind, sick, hours, date } of otherPay) {
     if (kind !== 'leave' || sick || hours === null || !termsOn(history, date).set.leaveCounts) continue;

@@ -1,5 +1,5 @@
 import { exact, sum, type Money } from '../model/money';
-import { amountOf, hourlyOf, isPastLimit, type HolidayCreditLine, type Workweek } from './line';
+import { amountOf, extraOf, isPastLimit, type HolidayCreditLine, type Workweek } from './line';
 import { addMinutes, hourlyOver, type Tally } from './tally';
 
 export function regularRateOf({ lines, minutes }: Workweek): Money {
@@ -27,6 +27,6 @@ export function holidayCreditOf(week: Workweek): HolidayCreditLine | undefined {
     day: Math.max(...overtime.map((line) => line.day)),
     week,
     holidayPay: sum(week.lines.filter(isCreditable).map(amountOf)),
-    overtimeExtra: sum(overtime.map((line) => hourlyOf(line).sub(line.rate).mul(line.minutes, 60))),
+    overtimeExtra: sum(overtime.map((line) => extraOf(line).mul(line.minutes, 60))),
   };
 }

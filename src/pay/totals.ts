@@ -1,6 +1,6 @@
 import { dayOf, type DateRange } from '../model/calendar';
 import type { Money } from '../model/money';
-import { amountOf, hourlyOf, type Band, type PayLine } from './line';
+import { amountOf, extraOf, hourlyOf, isPastLimit, type Band, type PayLine } from './line';
 import { addMinutes, amountIn, type Tally } from './tally';
 
 /** The rows that a gross is split into. */
@@ -41,12 +41,19 @@ export function totalsOf(lines: readonly PayLine[]): Totals {
   const minutes = { regular: 0, overtime: 0, double: 0 };
   const tallies = forEachRow((): Tally => new Map());
   for (const line of lines) {
-    const tally = tallies[rowOf(line)];
-    if (line.kind === 'otherPay' || line.kind === 'holidayCredit') addMinutes(tally, amountOf(line), 60);
-    else addMinutes(tally, hourlyOf(line), line.minutes);
-    if (line.kind === 'regular') minutes.regular += line.minutes;
-    else if (line.kind === 'overtime') minutes.overtime += line.minutes;
-    else if (line.kind === 'double') minutes.double += line.minutes;
+    if (line.kind === 'regular') {
+      minutes.regular += line.minutes;
+      addMinutes(tallies.regular, line.rate, line.minutes);
+    } else if (isPastLimit(line)) {
+      minutes[line.kind] += line.minutes;
+      // A week has one extra whatever its rates, so adding the two parts apart leaves fewer to multiply.
+      addMinutes(tallies[line.kind], line.rate, line.minutes);
+      addMinutes(tallies[line.kind], extraOf(line), line.minutes);
+    } else if (line.kind === 'otherPay' || line.kind === 'holidayCredit') {
+      addMinutes(tallies[rowOf(line)], amountOf(line), 60);
+    } else {
+      addMinutes(tallies[rowOf(line)], hourlyOf(line), line.minutes);
+    }
   }
   const pay = forEachRow((row) => amountIn(tallies[row]));
   const gross: Tally = new Map();

@@ -67,7 +67,7 @@ export function nodeDevice(folder = mkdtempSync(join(tmpdir(), 'shift-pay-audit-
       uses24HourClock: false,
     }),
     shareFile: (file) => later(() => void shared.push(file)),
-    shareText: () => Promise.resolve(),
+    shareText: () => Promise.resolve(true),
     sharePdf: () => Promise.resolve(),
     pickFile: () => Promise.resolve(undefined),
   };

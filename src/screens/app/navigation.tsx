@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { useColours } from '../../ui/theme';
 import { BackupScreen } from '../backup/backup-screen';
 import { CompareScreen } from '../compare/compare-screen';
@@ -34,9 +33,6 @@ import { YearScreen } from '../year/year-screen';
 import { guarded } from './guarded';
 import type { Routes, Tabs } from './routes';
 import { TabBar } from './tab-bar';
-
-// It is the default on a phone. In a browser, it takes the tabs that are not shown out of the keyboard's way.
-enableScreens();
 
 const Tab = createBottomTabNavigator<Tabs>();
 const Stack = createNativeStackNavigator<Routes>();

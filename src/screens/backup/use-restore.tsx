@@ -30,7 +30,8 @@ export function useRestore() {
 
   async function replace(current: Archive | undefined, backup: Backup, onProgress: OnProgress) {
     const { restore, restoreOverDamaged } = await import('./backups');
-    if (store && current) return restore(device, store, current, backup, onProgress);
+    // The data is read again, since the user may have saved something while the file was being checked.
+    if (store && current) return restore(device, store, await store.readArchive(), backup, onProgress);
     await store?.close();
     return restoreOverDamaged(device, backup, onProgress);
   }

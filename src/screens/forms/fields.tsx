@@ -65,21 +65,17 @@ export function HoursField<Text extends FieldValues, Value>(props: TextProps<Tex
   return <TextField keypad="figures" echo={echo} {...props} />;
 }
 
-export function usePickDate(): (title: string, shown?: IsoDate) => Promise<IsoDate | undefined> {
-  const open = useDialog();
-  return (title, shown) =>
-    open<IsoDate>(title, (close) => <DatePicker selected={shown ? [shown] : []} onPick={close} />);
-}
-
 /** A date can be typed, or picked from a calendar. */
 export function DateField<Text extends FieldValues, Value>(props: TextProps<Text, Value>) {
   const { words, today } = useReader();
   const { value, onChange } = useController({ control: props.control, name: props.name }).field;
-  const pickDate = usePickDate();
+  const open = useDialog();
   const date = readDate(value, words.dateOrder, today);
 
   async function pick() {
-    const picked = await pickDate(props.label, date);
+    const picked = await open<IsoDate>(props.label, (close) => (
+      <DatePicker selected={date ? [date] : []} onPick={close} />
+    ));
     if (picked) onChange(words.typedDate(picked));
   }
 

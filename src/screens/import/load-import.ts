@@ -1,6 +1,5 @@
 import { firstValueFrom } from 'rxjs';
 import { importChanges, overlapsOf, type RowGroup } from '../../files/import-plan';
-import type { ReadShift } from '../../files/timesheet/reading';
 import { ALL_DATES, dayOf } from '../../model/calendar';
 import type { ImportBatch } from '../../model/import-batch';
 import { addUp, groupBy } from '../../model/lists';

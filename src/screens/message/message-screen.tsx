@@ -28,7 +28,7 @@ export function MessageScreen({ route }: ScreenProps<'Message'>) {
   const text = edited ?? (claim ? messageToPayroll(claim, letterhead) : '');
 
   async function share() {
-    await device.shareText(text);
+    if (!(await device.shareText(text))) return;
     setShared(text);
     if (claim?.status === 'open')
       await save({ put: { comparisons: [{ ...claim.comparison, followUp: 'asked' }] } }, { done: t('message.marked') });

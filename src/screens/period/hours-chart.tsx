@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { space, useColours } from '../../ui/theme';
 import { useWords } from '../app/session';
 import { useShowWorking } from '../working/use-show-working';
-import type { PeriodProps } from './period-review';
+import type { PeriodProps } from './use-period';
 
 const minutesIn = (lines: PayLine[]): number => addUp(lines.filter(isHoursLine), ({ minutes }) => minutes);
 

@@ -13,7 +13,7 @@ import { useColours } from '../../ui/theme';
 import { dotted } from '../../words/names';
 import { useReader, useSetup } from '../app/session';
 import { useShowWorking } from '../working/use-show-working';
-import type { PeriodProps } from './period-review';
+import type { PeriodProps } from './use-period';
 
 /** Where the period is heading: the goal, the planned shifts, and how far off overtime is. */
 export function Outlook({ period, pay }: PeriodProps) {

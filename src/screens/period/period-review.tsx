@@ -1,8 +1,6 @@
-import type { DateRange } from '../../model/calendar';
-import { addUp } from '../../model/lists';
-import { doubleCounted, FLAGS, isFlagged, isWorked, type JobPay } from '../../pay/job-pay';
+import { useDeferredValue, useMemo } from 'react';
+import { doubleCounted, isWorked } from '../../pay/job-pay';
 import { BANDS, isHoursLine } from '../../pay/line';
-import { breakMinutesOf } from '../../pay/paid-time';
 import { datedWithin, PAY_ROWS, rowOf, totalsOf } from '../../pay/totals';
 import { Button } from '../../ui/button';
 import { Headline, Inline, Rows, Section } from '../../ui/layout';
@@ -13,19 +11,10 @@ import { useRoutes } from '../app/routes';
 import { useSetup, useWords } from '../app/session';
 import { CountedTwice } from '../parts/disclaimer';
 import { RoundingRow } from '../working/rounding-row';
-import { useShowBreaks } from '../working/use-show-breaks';
 import { useShowWorking } from '../working/use-show-working';
-import { HoursChart } from './hours-chart';
-import { Outlook } from './outlook';
-import { RoleChart } from './role-chart';
-import { RulesInForce } from './rules-in-force';
+import { PeriodDetails } from './period-details';
 import { SavedComparisons } from './saved-comparisons';
-import { UsNotices } from './us-notices';
-
-export interface PeriodProps {
-  period: DateRange;
-  pay: JobPay;
-}
+import type { PeriodProps } from './use-period';
 
 export function PeriodReview({ period, pay }: PeriodProps) {
   const words = useWords();
@@ -35,19 +24,13 @@ export function PeriodReview({ period, pay }: PeriodProps) {
   const { job } = pay.log;
   const { currency } = job;
   const showWorking = useShowWorking(job);
-  const showBreaks = useShowBreaks();
 
   const lines = datedWithin(pay.lines, period);
   const totals = totalsOf(lines);
   const shifts = datedWithin(pay.shifts, period);
-  const worked = shifts.filter(isWorked);
-  const flagged = shifts.filter(isFlagged).length;
   const showGross = () => showWorking(t('period.gross'), lines);
-  const showFlagged = () =>
-    routes.navigate('Tabs', {
-      screen: 'Shifts',
-      params: { filter: { text: '', flags: FLAGS, jobId: job.id, range: period } },
-    });
+  // What is below the fold is drawn just after the headline, not before it can be seen.
+  const details = useDeferredValue(useMemo(() => ({ period, pay }), [period, pay]));
 
   return (
     <>
@@ -75,7 +58,7 @@ export function PeriodReview({ period, pay }: PeriodProps) {
         </Stats>
       </Headline>
       {shifts.length === 0 && <Notice title={t('period.empty')} />}
-      <CountedTwice minutes={doubleCounted(worked, setup)} />
+      <CountedTwice minutes={doubleCounted(shifts.filter(isWorked), setup)} />
       <Inline>
         <Button
           grow
@@ -106,25 +89,7 @@ export function PeriodReview({ period, pay }: PeriodProps) {
           <Row total title={t('pay.total')} value={words.amount(totals.gross, currency)} onPress={showGross} />
         </Rows>
       </Section>
-      <UsNotices period={period} pay={pay} />
-      <Outlook period={period} pay={pay} />
-      <RulesInForce period={period} job={job} />
-      <HoursChart period={period} pay={pay} />
-      <RoleChart lines={lines} job={job} />
-
-      <Rows>
-        <Row
-          title={t('pay.breaks')}
-          value={words.duration(addUp(worked, ({ time }) => breakMinutesOf(time)))}
-          onPress={() => showBreaks(worked)}
-        />
-        <Row
-          title={t('period.flagged')}
-          value={words.count(flagged)}
-          tone={flagged > 0 ? 'warning' : undefined}
-          onPress={showFlagged}
-        />
-      </Rows>
+      <PeriodDetails {...details} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { Money } from '../../model/money';
 import { SHORT_BREAK_MINUTES, shortBreaks, tipShortfalls } from '../../pay/federal';
 import { Notice } from '../../ui/notice';
 import { useWords } from '../app/session';
-import type { PeriodProps } from './period-review';
+import type { PeriodProps } from './use-period';
 
 /** Money that US law may add. A log cannot prove it, so it stays outside the estimate. */
 export function UsNotices({ period, pay: { log, lines } }: PeriodProps) {

@@ -1,15 +1,18 @@
 import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { isWithin, monthOf, type IsoDate } from '../../model/calendar';
 import { addUp, groupBy } from '../../model/lists';
 import { activeRoles, roleOf } from '../../model/setup';
-import { Button } from '../../ui/button';
+import { Button, FLOATING_ROOM } from '../../ui/button';
+import { Rows } from '../../ui/layout';
 import { Small } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { roleName } from '../../words/names';
 import { useRoutes } from '../app/routes';
 import { useSetup, useWords } from '../app/session';
 import { useEntries } from '../data/use-live';
 import { MonthCalendar } from '../parts/month-calendar';
-import { EntryList } from './entry-list';
+import { EntryRow } from './entry-rows';
 import { entryItems, shiftsAmong } from './items';
 
 const distinct = <Item,>(items: Item[]): Item[] => [...new Set(items)];
@@ -26,7 +29,7 @@ export function CalendarView({ start }: { start: IsoDate }) {
     () => groupBy(loaded ? entryItems(setup, loaded.entries, loaded.range, 'date') : [], ({ date }) => date),
     [setup, loaded],
   );
-  const items = useMemo(() => byDate.get(day) ?? [], [byDate, day]);
+  const items = byDate.get(day);
   if (!loaded) return null;
 
   function marksOn(date: IsoDate) {
@@ -49,8 +52,15 @@ export function CalendarView({ start }: { start: IsoDate }) {
   }
 
   return (
-    <EntryList items={items}>
+    <ScrollView contentContainerStyle={styles.content}>
       <MonthCalendar month={loaded.range} onMonth={setMonth} selected={[day]} onPick={setDay} marksOn={marksOn} />
+      {items && (
+        <Rows>
+          {items.map((item) => (
+            <EntryRow key={item.key} item={item} />
+          ))}
+        </Rows>
+      )}
       {isWithin(day, loaded.range) ? (
         <Button
           icon="add"
@@ -61,6 +71,10 @@ export function CalendarView({ start }: { start: IsoDate }) {
       ) : (
         <Small align="center">{t('calendar.tapADay')}</Small>
       )}
-    </EntryList>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: FLOATING_ROOM },
+});

@@ -6,7 +6,7 @@ import { Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, space, useColours } from '../../ui/theme';
 import { useWords } from '../app/session';
-import { OtherPayRow, ShiftRow } from './entry-rows';
+import { EntryRow } from './entry-rows';
 import { inWeeks, type EntryItem, type ListItem, type WeekItem } from './items';
 
 function WeekHeading({ week, minutes }: Pick<WeekItem, 'week' | 'minutes'>) {
@@ -35,7 +35,7 @@ function Item({ item }: { item: ListItem }) {
         { backgroundColor: card, borderColor: rule },
       ]}
     >
-      {item.type === 'shift' ? <ShiftRow priced={item.priced} /> : <OtherPayRow pay={item.pay} />}
+      <EntryRow item={item} />
     </View>
   );
 }

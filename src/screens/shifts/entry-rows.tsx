@@ -19,6 +19,7 @@ import { useRoutes } from '../app/routes';
 import { useSetup, useStamper, useWords } from '../app/session';
 import { useClock } from '../app/use-clock';
 import { useSaveShift } from '../editor/use-save-shift';
+import type { EntryItem } from './items';
 
 /** Amounts carry their symbol only where jobs differ in currency. */
 const amountLabel = (amount: Money, job: Job, { jobs }: Setup, words: Words): string =>
@@ -75,7 +76,7 @@ export function ShiftRow({ priced: { shift, job, time, lines, flags } }: { price
   );
 }
 
-export function OtherPayRow({ pay }: { pay: OtherPay }) {
+function OtherPayRow({ pay }: { pay: OtherPay }) {
   const words = useWords();
   const { t } = words;
   const setup = useSetup();
@@ -91,5 +92,8 @@ export function OtherPayRow({ pay }: { pay: OtherPay }) {
     />
   );
 }
+
+export const EntryRow = ({ item }: { item: EntryItem }) =>
+  item.type === 'shift' ? <ShiftRow priced={item.priced} /> : <OtherPayRow pay={item.pay} />;
 
 const styles = StyleSheet.create({ confirm: { paddingHorizontal: space.l, paddingBottom: space.m } });

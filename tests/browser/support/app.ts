@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Friday evening, at the end of the week of Monday 4 January. */
-export const NOW = '2027-01-08T18:00:00-05:00';
+const NOW = '2027-01-08T18:00:00-05:00';
 
 export const WEEK = ['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-07', '2027-01-08'];
 
