@@ -1,5 +1,10 @@
-const esModules = 'd3-.*|internmap|mingo|(jest-)?react-native.*|@react-native.*|@react-navigation|@legendapp|@?expo.*';
-const transformIgnorePatterns = [`/node_modules/(?!(${esModules})/)`, '/@react-native/babel-preset/'];
+const esModules = 'd3-.*|internmap|mingo|(jest-)?react-native.*|@react-native.*|@react-navigation|@?expo.*';
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${esModules})/)`,
+  '/@react-native/babel-preset/',
+  // React's renderer comes compiled, and is the slowest file to transform.
+  '/Renderer/implementations/',
+];
 
 /** Looking up a global is slow in Jest's sandbox, unless it is handed in. */
 const sandboxInjectedGlobals = 'Array BigInt JSON Map Math Number Object Reflect RegExp Set String Symbol'.split(' ');
@@ -19,6 +24,7 @@ function onPhone(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'Node',

@@ -15,7 +15,11 @@ export default defineConfig({
     ...PHONE,
     baseURL: `http://127.0.0.1:${PORT}`,
     actionTimeout: 20_000,
-    launchOptions: { executablePath: chromiumPath() },
+    // A test is over before V8's optimising compilers could pay for themselves.
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: ['--disable-gpu', '--js-flags=--no-turbofan --no-maglev --liftoff-only'],
+    },
   },
   webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${PORT} --quiet`, port: PORT },
 });

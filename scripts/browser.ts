@@ -6,7 +6,8 @@ import { delimiter, join } from 'node:path';
 import { chromium, type Browser } from '@playwright/test';
 import sirv from 'sirv';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell goes first, since it starts a page in half the time. */
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'America/New_York' };
 

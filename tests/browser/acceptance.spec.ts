@@ -1,3 +1,4 @@
+import { WEEK } from './support/app';
 import { expect, test } from './support/test';
 
 test.describe('the acceptance checks', { tag: '@acceptance' }, () => {
@@ -27,7 +28,8 @@ test.describe('the acceptance checks', { tag: '@acceptance' }, () => {
   });
 
   test('3. five 9-hour shifts are 40 regular hours and 5 of overtime', async ({ app }) => {
-    await app.startWithFullWeek();
+    await app.start();
+    await app.addShifts(WEEK, '8:00', '17:00');
     await app.tab('Period');
     await app.expectFigures({
       'Regular hours': '40.00 h',

@@ -1,10 +1,6 @@
-import { WEEK } from './support/app';
 import { expect, test } from './support/test';
 
-test.beforeEach(async ({ app }) => {
-  await app.start();
-  await app.pasteShifts(WEEK.map((date) => `${date},08:00,17:00,0`));
-});
+test.beforeEach(({ app }) => app.startWithFullWeek());
 
 test('a dated raise can be taken back, and a tip credit leaves the rates’ history alone', async ({ app }) => {
   await app.go('Settings', 'Roles & Differentials', 'Barista');

@@ -45,7 +45,7 @@ export const claims: Translated<typeof english> = {
     repaid: 'De esto ya recibí {{repaid}} como pago retroactivo, así que quedan {{left}}.',
     notes: 'Mis notas:',
     workweek:
-      'Conté la semana laboral desde el {{start}}. Si la nuestra empieza en otro momento, por favor dígame cuándo.',
+      'Conté la semana laboral desde el {{start}}; si la nuestra empieza en otro momento, por favor dígame cuándo.',
     request: 'Puede que se me haya pasado algo. ¿Podría usted revisarlo y avisarme?',
     thanks: 'Gracias,',
   },

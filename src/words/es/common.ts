@@ -2,7 +2,7 @@ import type { Translated } from '../catalogue';
 import type { common as english } from '../en/common';
 
 export const common: Translated<typeof english> = {
-  tabs: { Shifts: 'Turnos', Period: 'Periodo', Tools: 'Herramientas', Settings: 'Ajustes' },
+  tabs: { Shifts: 'Turnos', Period: 'Periodo', Tools: 'Utilidades', Settings: 'Ajustes' },
   common: {
     add: 'Agregar',
     amount: 'Monto',

@@ -94,7 +94,7 @@ export class App {
   /** Five 9-hour shifts at 20.00, which come to 950.00. */
   async startWithFullWeek() {
     await this.start();
-    await this.addShifts(WEEK, '8:00', '17:00');
+    await this.pasteShifts(WEEK.map((date) => `${date},08:00,17:00,0`));
   }
 
   async pasteShifts(rows: string[], header = 'Date,Start,End,Break') {
