@@ -9,14 +9,19 @@ const transformIgnorePatterns = [
 /** Looking up a global is slow in Jest's sandbox, unless it is handed in. */
 const sandboxInjectedGlobals = 'Array BigInt JSON Map Math Number Object Reflect RegExp Set String Symbol'.split(' ');
 
+/** Compiles for Hermes, as Metro does. Left to itself, Babel would take far longer to go all the way down to ES5. */
+function transformFor(platform) {
+  const babel = ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } }];
+  return { '\\.[jt]sx?$': babel, '\\.mjs$': babel };
+}
+
 /** The screens under one of jest-expo's phone presets. */
 function onPhone(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/phone/*.test.tsx'],
     setupFiles: ['<rootDir>/tests/phone/like-hermes.ts'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: transformFor(platform),
     transformIgnorePatterns,
     sandboxInjectedGlobals,
   };
@@ -30,7 +35,7 @@ module.exports = {
       displayName: 'Node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,scripts,phone,dev,tests}/**/*.test.ts'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transform: transformFor('android'),
       transformIgnorePatterns,
       sandboxInjectedGlobals,
     },
