@@ -2,7 +2,7 @@ import { entriesOf, setupUnder, shiftOn, WEEK, WEEKDAYS } from '../../tests/supp
 import { NO_ANSWERS } from '../model/answers';
 import { addDays } from '../model/calendar';
 import { gapOf } from './gap';
-import { ledgerOf, ledgerRanges } from './ledger';
+import { bearingOn, ledgerOf, ledgerRanges } from './ledger';
 import { auditOf, payrollPeriod } from './payroll-period';
 
 const setup = setupUnder('us-federal', { workweekStart: { date: WEEK.from, time: '00:00' } });
@@ -105,4 +105,13 @@ test.each([
 ])('a gross of %s against 950.00 is %s', (gross, label) => {
   const gap = gapOf(weeksWith(undefined)[0].totals, [stubOf({ gross, overtimeHours: null })], 'USD', '1.00');
   expect(gap).toMatchObject({ label, hours: { overtime: { stub: null, difference: null } } });
+});
+
+test('one period needs the others only when there has been back pay since', () => {
+  const countFor = (...stubs) =>
+    bearingOn(
+      { from: '2027-01-11', to: '2027-01-17' },
+      weeksWith(...stubs).map(({ period, checked }) => ({ ...checked.comparison, periodEnd: period.to })),
+    ).length;
+  expect([countFor(withBackPay(5), SHORT, {}), countFor(SHORT, SHORT, withBackPay(5))]).toEqual([1, 3]);
 });

@@ -53,6 +53,15 @@ export function ledgerRanges(job: Job, range: DateRange | undefined, comparisons
   return ranges;
 }
 
+const hasBackPay = ({ stubs }: Comparison): boolean =>
+  stubs.some(({ lines }) => lines.some(({ kind }) => kind === 'backPay'));
+
+/** The comparisons that decide how a range stands: its own, or all of them once back pay has to be shared out. */
+export function bearingOn(range: DateRange, comparisons: Comparison[]): Comparison[] {
+  const fromThen = comparisons.filter(({ periodEnd }) => periodEnd >= range.from);
+  return fromThen.some(hasBackPay) ? comparisons : fromThen.filter(({ periodStart }) => periodStart <= range.to);
+}
+
 /** What there is to ask for. With gross alone no cause is named, but the stub is still short. */
 export const shortfallOf = ({ outcome, findings, shortBy }: Audit): Money =>
   outcome === 'worthAsking' || findings[0]?.cause === 'hoursNeeded' ? shortBy : ZERO;

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { shortfallOf } from '../../audit/ledger';
 import { blankLine } from '../../forms/paystub-form';
-import type { DateRange } from '../../model/calendar';
+import { ALL_DATES, type DateRange } from '../../model/calendar';
 import { sum, toAmount, type Money } from '../../model/money';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -21,7 +21,7 @@ interface Props {
 
 /** The shortfalls of the periods before this one. */
 function useEarlierShortfalls(period: DateRange) {
-  return (useLedger(period).ledger?.periods ?? [])
+  return (useLedger({ ...ALL_DATES, to: period.from }).ledger?.periods ?? [])
     .flatMap((earlier) =>
       earlier.checked && earlier.period.to < period.from
         ? { ...earlier, shortfall: shortfallOf(earlier.checked.audit) }

@@ -1,5 +1,5 @@
 import { combineLatest, firstValueFrom, type Observable } from 'rxjs';
-import { ledgerOf, ledgerRanges } from '../../audit/ledger';
+import { bearingOn, ledgerOf, ledgerRanges } from '../../audit/ledger';
 import { auditOf, DAYS_AROUND, payrollPeriod, type Evidence } from '../../audit/payroll-period';
 import { ALL_DATES, isWithin, type DateRange } from '../../model/calendar';
 import type { Job } from '../../model/job';
@@ -36,13 +36,17 @@ function narrowed(evidence: Evidence, period: DateRange, setup: Setup): Evidence
   };
 }
 
-/** The current job's periods with pay in a range, and every checked one, since back pay can settle any of them. */
+/** The current job's periods with pay in a range, and the checked ones that bear on them. */
 export async function loadLedger({ store, setup }: Books, range: DateRange, country: string, onProgress?: OnProgress) {
   const { job } = setup;
   const [extent, comparisons] = await firstValueFrom(
     combineLatest([store.extent(), store.within('comparisons', ALL_DATES)]),
   );
-  const ranges = ledgerRanges(job, extent ? sharedBy(range, widened(extent, 2)) : undefined, ofJob(comparisons, job));
+  const ranges = ledgerRanges(
+    job,
+    extent ? sharedBy(range, widened(extent, 2)) : undefined,
+    bearingOn(range, ofJob(comparisons, job)),
+  );
   const periods = [];
   for (const chunk of chunksOf(ranges, PERIODS_AT_ONCE)) {
     const evidence = await firstValueFrom(
