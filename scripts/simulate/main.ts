@@ -31,19 +31,19 @@ for (const of of ['short', 'correct'] as const) {
 
 const overall = MEASURES.map((measure) => {
   const { name, of, target } = measure;
-  const answered = percentOf(measure, beyondNoise(results[of]), 'answered');
+  const answered = percentOf(measure, results[of], 'answered');
   const row = {
     percent: rounded(answered),
     target: 'atLeast' in target ? `at least ${target.atLeast}` : `at most ${target.atMost}`,
     met: meets(measure, answered),
-    'before any answer': rounded(percentOf(measure, beyondNoise(results[of]), 'atFirst')),
-    'with those within noise': rounded(percentOf(measure, results[of], 'answered')),
+    'beyond noise': rounded(percentOf(measure, beyondNoise(results[of]), 'answered')),
+    'the same, before any answer': rounded(percentOf(measure, beyondNoise(results[of]), 'atFirst')),
   };
   return [`${of}: ${name}`, row] as const;
 });
 console.table(Object.fromEntries(overall));
 console.log(
-  `${results.short.length - beyondNoise(results.short).length} more short stubs lost three minutes a shift or less from a noisy log.`,
+  `${results.short.length - beyondNoise(results.short).length} short stubs lost three minutes a shift or less from a noisy log.`,
 );
 console.log(`The median audit of a fortnight costs ${median([...costs.values()].flat())} pricings of it.`);
 if (overall.some(([, { met }]) => !met)) process.exitCode = 1;

@@ -46,7 +46,7 @@ export const MEASURES: Measure[] = [
 export const percentOf = ({ holds }: Measure, results: Result[], moment: Moment): number =>
   (100 * results.filter((result) => holds(result[moment], result.kind)).length) / results.length;
 
-/** The targets are for these. A few minutes a shift at the right rates is, by the audit's own definition, noise. */
+/** The stubs that can be told from correct ones. A few minutes a shift at the right rates must pass as noise. */
 export const beyondNoise = (results: Result[]): Result[] => results.filter(({ isWithinNoise }) => !isWithinNoise);
 
 export const meets = ({ target }: Measure, percent: number): boolean =>

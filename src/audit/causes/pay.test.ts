@@ -76,6 +76,13 @@ describe('daily bands', () => {
     expect(audited({ job, shifts: [shift(4, '06:00-20:00')] }, threeFields('8', hours, '360.00')).gist).toBe('matches');
   });
 
+  test('a stub that pays weekly overtime lacks the daily kind, sooner than one week’s overtime', () => {
+    const log = [...shifts([4, 5, 6, 7, 8, 9], '08:00-16:00'), shift(11, '08:00-18:00')];
+    const period = { from: '2027-01-04', to: '2027-01-17' };
+    const { findings } = audited({ job, shifts: log, period }, threeFields('50', '8', '1240.00'));
+    expect(findings.map(({ cause }) => cause)).toEqual(['dailyOvertimeMissing', 'overtimeAtStraightTime']);
+  });
+
   test('dailyOvertimeMissing', () => {
     const log = shifts([4, 5, 6, 7], '07:00-18:00');
     expect(audited({ job, shifts: log }, threeFields('40', '4', '920.00')).gist).toBe(
