@@ -1,4 +1,4 @@
-import type Fraction from 'fraction.js';
+import Fraction from 'fraction.js';
 import { exactHours } from '../model/hours';
 import { asShown, exact, sum, toDecimal, type Currency, type Decimal } from '../model/money';
 import type { Paystub } from '../model/paystub';
@@ -36,7 +36,7 @@ const hoursOn = (stub: Paystub, band: Band): Fraction[] => {
 /** Each difference is from the estimate as it is shown, so that the user's own subtraction agrees. */
 export function gapOf(estimate: Totals, stubs: readonly Paystub[], currency: Currency, tolerance: Decimal): Gap {
   function hoursLine(band: Band): GapLine {
-    const shown = exact(toDecimal(exact('1').mul(estimate.minutes[band], 60), 2));
+    const shown = exact(toDecimal(new Fraction(estimate.minutes[band], 60), 2));
     const printed = stubs.flatMap((stub) => hoursOn(stub, band));
     if (printed.length === 0) return { estimate: shown, stub: null, difference: null, percent: null };
     return compare(shown, exact(toDecimal(sum(printed), 2)));

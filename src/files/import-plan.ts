@@ -55,7 +55,7 @@ export function overlapsOf(rows: readonly { row: ReadShift; jobId: Id }[], saved
   const found = { overlapping: [] as ReadShift[], plans: [] as Shift[] };
   for (const { row, jobId } of rows) {
     const near = nearTo(row);
-    if (near.some((shift) => row.origin === 'planned' || !isPlanned(shift))) found.overlapping.push(row);
+    if (near.some((shift) => isPlanned(row) || !isPlanned(shift))) found.overlapping.push(row);
     else if (near.length > 0) found.plans.push(...plansMetBy({ ...row, jobId }, near));
   }
   return found;

@@ -1,14 +1,13 @@
 import type { Clock } from '../model/clock';
 import type { Id } from '../model/fields';
-import { instantAt } from '../model/punch';
 import { elapsedMinutes, type ShiftTimes } from '../model/shift';
-import { punchAt, type Zone } from '../model/zone';
+import { punchOf, type Zone } from '../model/zone';
 
 export const clockIn = (roleId: Id, now: Date, zone: Zone): Clock => ({
   id: 'clock',
   roleId,
   zone,
-  start: punchAt(instantAt(now), zone),
+  start: punchOf(now, zone),
   breaks: [],
   onBreakSince: null,
 });
@@ -18,7 +17,7 @@ export function timesSoFar(
   { start, zone, breaks, onBreakSince }: Clock,
   now: Date,
 ): ShiftTimes & Pick<Clock, 'breaks'> {
-  const end = punchAt(instantAt(now), zone);
+  const end = punchOf(now, zone);
   const running = { start: onBreakSince ?? end, end };
   return { start, end, zone, breaks: elapsedMinutes(running) > 0 ? [...breaks, running] : breaks };
 }

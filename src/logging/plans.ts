@@ -20,7 +20,5 @@ export const plansMetBy = (
   others: readonly Shift[],
 ): Shift[] =>
   others
-    .filter(
-      (other) => shift.origin !== 'planned' && isPlanned(other) && other.id !== shift.id && other.jobId === shift.jobId,
-    )
+    .filter((other) => !isPlanned(shift) && isPlanned(other) && other.id !== shift.id && other.jobId === shift.jobId)
     .filter((plan) => sharedMinutes(plan, shift) * 2 > elapsedMinutes(plan));

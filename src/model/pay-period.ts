@@ -4,6 +4,8 @@ import { isSame, termsOn, type History } from './dated';
 export const PERIOD_TYPES = ['weekly', 'biweekly', 'semimonthly', 'monthly'] as const;
 export type PeriodType = (typeof PERIOD_TYPES)[number];
 
+export const LONGEST_PERIOD_DAYS = 31;
+
 export interface PaySchedule {
   type: PeriodType;
   /** The first day of any weekly or biweekly period, past or future. */

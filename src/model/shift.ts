@@ -65,7 +65,7 @@ export const newShift = (given: Pick<Shift, Essential> & Partial<Shift>): Shift 
 
 export const isTimed = (pause: Break): pause is Span => 'start' in pause;
 
-export const isPlanned = (shift: Shift): boolean => shift.origin === 'planned';
+export const isPlanned = (shift: Pick<Shift, 'origin'>): boolean => shift.origin === 'planned';
 
 export const elapsedMinutes = (span: Span): number => instantOf(span.end) - instantOf(span.start);
 

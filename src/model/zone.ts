@@ -57,7 +57,9 @@ export function punchAt(instant: Instant, zone: Zone): Punch {
   return punchFrom(instant + offset, offset);
 }
 
-export const dateAt = (moment: Date, zone: Zone): IsoDate => punchDate(punchAt(instantAt(moment), zone));
+export const punchOf = (moment: Date, zone: Zone): Punch => punchAt(instantAt(moment), zone);
+
+export const dateAt = (moment: Date, zone: Zone): IsoDate => punchDate(punchOf(moment, zone));
 
 /** Each moment at which the zone's clocks showed this time, earliest first: none if skipped, two if repeated. */
 export function punchesShowing(wall: WallTime, zone: Zone): Punch[] {

@@ -2,6 +2,7 @@ import type { MangoQuery } from 'rxdb/plugins/core';
 import { combineLatest, firstValueFrom, map, of, switchMap, type Observable } from 'rxjs';
 import { addDays, ALL_DATES, type DateRange } from '../model/calendar';
 import type { Comparison } from '../model/comparison';
+import { LONGEST_PERIOD_DAYS } from '../model/pay-period';
 import { punchDate } from '../model/punch';
 import { covers, rangeOver, spanning } from '../model/range';
 import type { Collection, RecordOf } from '../model/records';
@@ -10,8 +11,6 @@ import type { Database } from './database';
 import { liveQuery } from './live-query';
 import { DATE_FIELDS, type DatedCollection } from './row';
 import type { Stored } from './sqlite-collection';
-
-const LONGEST_PERIOD_DAYS = 31;
 
 interface Narrowing<Name extends Collection> {
   order?: 'asc' | 'desc';

@@ -1,4 +1,4 @@
-import type Fraction from 'fraction.js';
+import Fraction from 'fraction.js';
 import { addDays, dayOf, MINUTES_PER_DAY, type DateRange, type IsoDate, type Weekday } from '../model/calendar';
 import { decimalsOf, exact, toDecimal, type Currency, type Decimal, type Money } from '../model/money';
 import { clockTimeOf, minutesOf, type ClockTime } from '../model/punch';
@@ -43,7 +43,7 @@ function numberFormats(tag: string) {
 
   /** A stored number as the user would type it. */
   const typedNumber = (value: Decimal | number | null) => String(value ?? '').replace('.', decimalMark);
-  const inHours = (minutes: number) => exact('1').mul(Math.round(minutes * 100), 6000);
+  const inHours = (minutes: number) => new Fraction(Math.round(minutes * 100), 6000);
 
   return {
     decimalMark,

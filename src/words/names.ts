@@ -6,6 +6,7 @@ import type { Job, JobTerms } from '../model/job';
 import { addUp } from '../model/lists';
 import type { StubLineKind } from '../model/paystub';
 import { clockTimeOf, punchTime, type ClockTime, type WallTime } from '../model/punch';
+import { MAX_BACKUP_BYTES, MAX_SHIFTS } from '../model/records';
 import type { Role, RolePay } from '../model/role';
 import { jobOf, roleOf, type Setup } from '../model/setup';
 import { breakLength, isTimed, type Break, type Span } from '../model/shift';
@@ -93,3 +94,6 @@ export function stubLineName(kind: StubLineKind, { t }: Words): string {
 }
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** The most that the app holds, for the sentences that say so. */
+export const storeLimits = ({ count }: Words) => ({ shifts: count(MAX_SHIFTS), megabytes: MAX_BACKUP_BYTES / 1e6 });

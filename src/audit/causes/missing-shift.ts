@@ -1,11 +1,9 @@
 import { addUp, groupBy } from '../../model/lists';
 import { instantOf } from '../../model/punch';
 import { isTimed, type Shift } from '../../model/shift';
-import { paidTimeOf, type Stretch } from '../../pay/paid-time';
+import { lengthOf, paidTimeOf, type Stretch } from '../../pay/paid-time';
 import { minutesIn, shiftsOf } from '../payroll';
 import { LONG_SHOT, movedPunch, withShifts, type TimeCause, type TimeSuspect } from './suspect';
-
-const lengthOf = (stretches: Stretch[]): number => addUp(stretches, ({ start, end }) => end - start);
 
 /** A missed punch at a break loses the work on one side of it. Where a minutes-only break fell is a guess. */
 function sidesOf(shift: Shift, rarity: number): TimeSuspect[] {

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { Subject } from 'rxjs';
-import { instantAt, punchTime } from '../../model/punch';
-import { punchAt } from '../../model/zone';
+import { punchTime } from '../../model/punch';
+import { punchOf } from '../../model/zone';
 import { keptCopies, type KeptCopy } from '../../store/kept-copies';
 import { Button } from '../../ui/button';
 import { Inline, Rows, Section } from '../../ui/layout';
@@ -48,7 +48,7 @@ export function KeptCopyList() {
     <Section title={t('restore.copies')}>
       <Rows>
         {kept.map((copy) => {
-          const moment = punchAt(instantAt(new Date(copy.keptAt)), device.locale().zone);
+          const moment = punchOf(new Date(copy.keptAt), device.locale().zone);
           return (
             <Row
               key={copy.id}

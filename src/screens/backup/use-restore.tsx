@@ -1,6 +1,7 @@
 import type { Backup, BackupProblem } from '../../files/backup/read-backup';
-import { MAX_BACKUP_BYTES, MAX_SHIFTS, type Archive } from '../../model/records';
+import type { Archive } from '../../model/records';
 import type { OnProgress } from '../../model/steps';
+import { storeLimits } from '../../words/names';
 import { useSession, useWords } from '../app/session';
 import { useTask } from '../data/use-work';
 import { useAsk } from '../parts/ask';
@@ -9,7 +10,8 @@ import { RestorePreview } from './restore-preview';
 
 /** Checks a backup's text, shows it beside what it would replace, and restores it if the user agrees. */
 export function useRestore() {
-  const { t, count } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { device, store, reopen } = useSession();
   const ask = useAsk();
   const showToast = useShowToast();
@@ -18,7 +20,7 @@ export function useRestore() {
   function refuse(problem: BackupProblem) {
     const collection = 'collection' in problem ? t(`restore.collection.${problem.collection}`) : '';
     const place = { position: 0, field: '', ...problem, collection };
-    const limits = { shifts: count(MAX_SHIFTS), megabytes: MAX_BACKUP_BYTES / 1e6 };
+    const limits = storeLimits(words);
     return ask.tell(
       t('restore.refused'),
       `${t(`restore.problem.${problem.code}`, { ...place, ...limits })} ${t('restore.unchanged')}`,

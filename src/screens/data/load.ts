@@ -38,6 +38,12 @@ export const watchEntries = (store: Store, jobs: readonly Job[], range: DateRang
 export const loadEntries = ({ store, setup }: Books, range: DateRange): Promise<Entries> =>
   firstValueFrom(watchEntries(store, setup.jobs, range));
 
+/** The part of a range that can hold pay, which is dated up to two days from the start of its shift. */
+export async function occupiedPart(store: Store, range: DateRange): Promise<DateRange | undefined> {
+  const extent = await firstValueFrom(store.extent());
+  return extent ? sharedBy(range, widened(extent, 2)) : undefined;
+}
+
 /** Works through the part of a range that has entries, a piece at a time, oldest first. */
 export async function sweep<Result>(
   books: Books,
@@ -45,9 +51,7 @@ export async function sweep<Result>(
   workOn: (entries: Entries, piece: DateRange) => Result,
   onProgress?: OnProgress,
 ): Promise<Result[]> {
-  const extent = await firstValueFrom(books.store.extent());
-  // Pay can be dated up to two days from the start of its shift.
-  const occupied = extent && sharedBy(range, widened(extent, 2));
+  const occupied = await occupiedPart(books.store, range);
   const pieces = occupied ? piecesOf(occupied, DAYS_AT_ONCE) : [];
   const results = [];
   for (const piece of pieces) {

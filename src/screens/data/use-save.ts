@@ -1,7 +1,8 @@
-import { MAX_BACKUP_BYTES, MAX_SHIFTS, type Changes } from '../../model/records';
+import type { Changes } from '../../model/records';
 import type { Settings } from '../../model/settings';
 import type { OnProgress } from '../../model/steps';
 import { StoreFullError } from '../../store/faults';
+import { storeLimits } from '../../words/names';
 import { useSetup, useStore, useWords } from '../app/session';
 import { useShowToast } from '../parts/toast';
 import { Cancelled } from './use-work';
@@ -15,7 +16,8 @@ export interface SaveOptions {
 /** Saves changes, and resolves to whether they were committed. If not, the user has been told. */
 export function useSave(): (changes: Changes, options?: SaveOptions) => Promise<boolean> {
   const store = useStore();
-  const { t, count } = useWords();
+  const words = useWords();
+  const { t } = words;
   const showToast = useShowToast();
 
   return async function save(changes, { done, onProgress } = {}): Promise<boolean> {
@@ -26,7 +28,7 @@ export function useSave(): (changes: Changes, options?: SaveOptions) => Promise<
       return true;
     } catch (error) {
       if (error instanceof Cancelled) throw error;
-      const limits = { shifts: count(MAX_SHIFTS), megabytes: MAX_BACKUP_BYTES / 1e6 };
+      const limits = storeLimits(words);
       showToast({
         text: error instanceof StoreFullError ? t('fault.full', limits) : t('fault.notSaved'),
         failed: true,

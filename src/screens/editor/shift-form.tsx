@@ -70,8 +70,7 @@ export function ShiftForm({ id, saved, clock, draftId, resumed, initial }: Props
   async function onSave(shift: Shift) {
     stopKeeping();
     // Saving without a change must not mark the shift as edited.
-    if (saved && !isPlanned(saved) && isSame({ ...saved, ...shift, updatedAt: saved.updatedAt }, saved))
-      return dropDraft();
+    if (saved && !isPlanned(saved) && isSame({ ...shift, updatedAt: saved.updatedAt }, saved)) return dropDraft();
     if (shift.rateTyped && shift.rate !== saved?.rate && !(await confirmRate(shift.rate))) return false;
     return saveShift(isPlanned(shift) && !staysPlanned ? confirmed(shift, stamper.now) : shift, { saved, remove });
   }

@@ -5,16 +5,16 @@ import { ALL_DATES, isWithin, type DateRange } from '../../model/calendar';
 import type { Job } from '../../model/job';
 import { chunksOf } from '../../model/lists';
 import { asShown } from '../../model/money';
+import { LONGEST_PERIOD_DAYS } from '../../model/pay-period';
 import { punchDate } from '../../model/punch';
-import { sharedBy, spanning, widened } from '../../model/range';
+import { spanning, widened } from '../../model/range';
 import { logOf, ofJob, type Setup } from '../../model/setup';
 import type { OnProgress } from '../../model/steps';
 import { datesNeeded } from '../../pay/dates-needed';
 import type { Store } from '../../store/store';
-import { watchEntries, type Books } from '../data/load';
+import { occupiedPart, watchEntries, type Books } from '../data/load';
 
 const PERIODS_AT_ONCE = 13;
-const LONGEST_PERIOD_DAYS = 31;
 
 export const watchEvidence = (store: Store, jobs: readonly Job[], range: DateRange): Observable<Evidence> =>
   combineLatest({
@@ -39,14 +39,8 @@ function narrowed(evidence: Evidence, period: DateRange, setup: Setup): Evidence
 /** The current job's periods with pay in a range, and the checked ones that bear on them. */
 export async function loadLedger({ store, setup }: Books, range: DateRange, country: string, onProgress?: OnProgress) {
   const { job } = setup;
-  const [extent, comparisons] = await firstValueFrom(
-    combineLatest([store.extent(), store.within('comparisons', ALL_DATES)]),
-  );
-  const ranges = ledgerRanges(
-    job,
-    extent ? sharedBy(range, widened(extent, 2)) : undefined,
-    bearingOn(range, ofJob(comparisons, job)),
-  );
+  const comparisons = await firstValueFrom(store.within('comparisons', ALL_DATES));
+  const ranges = ledgerRanges(job, await occupiedPart(store, range), bearingOn(range, ofJob(comparisons, job)));
   const periods = [];
   for (const chunk of chunksOf(ranges, PERIODS_AT_ONCE)) {
     const evidence = await firstValueFrom(

@@ -3,8 +3,7 @@ import { WEEKDAYS } from '../../model/calendar';
 import { withoutEntry } from '../../model/dated';
 import type { Differential } from '../../model/differential';
 import { toggled } from '../../model/lists';
-import { instantAt } from '../../model/punch';
-import { punchAt } from '../../model/zone';
+import { punchOf } from '../../model/zone';
 import { Chip, ChipGroup } from '../../ui/choice';
 import { Remark } from '../../ui/input';
 import { Notice } from '../../ui/notice';
@@ -46,7 +45,7 @@ export function DifferentialEditor({ route }: ScreenProps<'DifferentialEditor'>)
 
   async function toggleArchived(differential: Differential) {
     const action = differential.archivedAt ? 'unarchive' : 'archive';
-    const archivedAt = differential.archivedAt ? null : punchAt(instantAt(device.now()), device.locale().zone);
+    const archivedAt = differential.archivedAt ? null : punchOf(device.now(), device.locale().zone);
     return (
       (await ask.confirm({ title: differential.name, text: t(`differential.${action}`) }, t(`common.${action}`))) &&
       put({ ...differential, archivedAt })
